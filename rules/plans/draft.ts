@@ -1,0 +1,19 @@
+import type { Day, Plan, PlanDraft } from '@/types/plan';
+
+export function emptyDraft(today: Day): PlanDraft {
+  return {
+    name: '',
+    startDate: today,
+    endDate: null,
+    weekdays: [],
+    reminderTime: '07:00',
+    reminderOn: true,
+    items: [],
+  };
+}
+
+export function draftOf(plan: Plan): PlanDraft {
+  const { name, startDate, endDate, weekdays, reminderTime, reminderOn } = plan;
+  const items = plan.items.map(({ poseId, holdSec }) => ({ poseId, holdSec }));
+  return { name, startDate, endDate, weekdays, reminderTime, reminderOn, items };
+}
