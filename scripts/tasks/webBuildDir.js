@@ -1,0 +1,1 @@
+module.exports = { webBuildDir: process.env.WEB_BUILD_DIR || 'dist' };
