@@ -86,7 +86,7 @@ export const MECHANICS = {
   ],
   /** Heel to buttock under body weight: Hero, a full squat. */
   'deep-knee-bend': [
-    ...avoid(['knee'], 'Choose a pose that bends your knees no more than a right angle instead.'),
+    ...avoid(['knee'], 'Choose a pose that bends your knees no more than halfway instead.'),
     ...modify(['ankle'], 'Support your ankles with a rolled blanket, and put less weight on them.'),
   ],
   /** A knee folded with no body weight on it: hugged in, or the foot held behind. */

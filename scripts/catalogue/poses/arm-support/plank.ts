@@ -1,0 +1,64 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'plank',
+  nameEnglish: 'Plank',
+  nameSanskrit: 'Phalakasana',
+  aliases: ['high plank', 'kumbhakasana', 'top of a push up', 'press up position'],
+  difficulty: 'beginner',
+  family: 'arm-support',
+  bodyAreas: ['core', 'arms', 'shoulders'],
+  twoSided: false,
+  imageDescription:
+    'A person balances on hands and toes with straight arms, their body in one line from head to heels.',
+  steps: [
+    'Start on your hands and knees, with your wrists under your shoulders and your fingers spread.',
+    'Step one foot back and then the other, with your toes tucked under and your legs straight.',
+    'Firm your belly and thighs, so that you make one line from head to heels.',
+    'Push the mat away, and look down just ahead of your hands.',
+    'Keep breathing, in short steady breaths if you need to.',
+    'Lower your knees as you breathe out, or as soon as your hips start to sag.',
+  ],
+  cue: 'One long line from head to heels. Keep breathing.',
+  benefits: [
+    'Strengthens the belly, shoulders and arms.',
+    'Trains the trunk to hold the spine steady.',
+  ],
+  mistakes: [
+    'Letting the hips sag or poke up.',
+    'Sinking between the shoulder blades.',
+    'Holding the breath.',
+  ],
+  easier: {
+    text: 'Lower your knees to the mat and keep a straight line from your head to your knees.',
+  },
+  startsFrom: 'table-top',
+  counterPose: 'childs-pose',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 60,
+  mechanics: ['weight-on-hands', 'strong-abdominal-work'],
+  advice: {
+    wrist: 'Rest on your forearms, with your elbows under your shoulders.',
+    shoulder: 'Lower your knees, or stand and lean on your hands against a wall.',
+    pregnancy: 'Stand and lean lightly on your hands against a wall, breathing freely, instead.',
+    hernia: 'Stand and lean lightly on your hands against a wall, breathing freely, instead.',
+  },
+  cautions: [
+    {
+      condition: 'lower-back',
+      level: 'modify',
+      advice: 'Keep your knees down, and stop before your hips sag.',
+    },
+    {
+      condition: 'high-blood-pressure',
+      level: 'modify',
+      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+    },
+    {
+      condition: 'heart',
+      level: 'modify',
+      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+    },
+  ],
+  posture: { camera: { turn: 30, tilt: 10 } },
+} satisfies PoseSource;

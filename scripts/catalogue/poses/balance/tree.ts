@@ -1,0 +1,47 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'tree',
+  nameEnglish: 'Tree',
+  nameSanskrit: 'Vrksasana',
+  aliases: ['vrikshasana', 'vriksasana', 'vrikshasan', 'one leg balance'],
+  difficulty: 'beginner',
+  family: 'balance',
+  bodyAreas: ['feet', 'hips', 'core'],
+  twoSided: true,
+  imageDescription:
+    'A person balances on the left leg with the right foot against the inner thigh, knee out to the side and palms together at the chest.',
+  steps: [
+    'Stand tall and fix your eyes on something still in front of you.',
+    'Shift your weight onto your left foot, and turn your right knee out to the side.',
+    'Place your right sole against your left inner thigh, or lower down on your calf. Keep it off the knee.',
+    'Press your foot and leg into each other, and bring your palms together at your chest.',
+    'Breathe evenly. If you wobble, touch your toes down and start again.',
+    'Turn your right knee forward and lower your foot as you breathe out.',
+  ],
+  cue: 'Keep your eyes on one spot. Wobbling is part of it.',
+  benefits: [
+    'Trains balance and concentration.',
+    'Strengthens the foot, ankle and hip of the standing leg.',
+  ],
+  mistakes: [
+    'Pressing the foot against the side of the knee.',
+    'Letting the standing hip jut out sideways.',
+    'Holding the breath.',
+  ],
+  easier: {
+    text: 'Keep your toes on the mat with your heel resting against your ankle, and put one hand on a wall.',
+  },
+  startsFrom: 'mountain',
+  counterPose: 'mountain',
+  defaultHoldSec: 30,
+  suggestedMaxHoldSec: 60,
+  mechanics: ['one-leg-balance', 'knees-out'],
+  advice: {
+    knee: 'Keep your toes on the mat and your heel against your ankle, with the knee turned out only a little.',
+    hip: 'Keep your toes on the mat and your heel against your ankle, with the knee turned out only a little.',
+    balance: 'Keep one hand on a wall, and leave the toes of your lifted foot on the mat.',
+    pregnancy: 'Keep one hand on a wall, and leave the toes of your lifted foot on the mat.',
+  },
+  posture: { camera: { turn: 30, tilt: 10 } },
+} satisfies PoseSource;

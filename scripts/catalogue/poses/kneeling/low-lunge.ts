@@ -1,0 +1,55 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'low-lunge',
+  nameEnglish: 'Low Lunge',
+  nameSanskrit: 'Anjaneyasana',
+  aliases: ['crescent moon', 'kneeling lunge', 'low crescent lunge', 'anjaneyasan'],
+  difficulty: 'beginner',
+  family: 'kneeling',
+  bodyAreas: ['hips', 'thighs'],
+  twoSided: true,
+  imageDescription:
+    'A person lunges with the right foot forward and the left knee on the mat behind, body upright and arms overhead.',
+  steps: [
+    'Start on your hands and knees. Step your right foot between your hands, helping it with a hand if you need to.',
+    'Slide your left knee back a little, and rest the top of that foot on the mat.',
+    'Bring your hands to your right thigh and lift your chest.',
+    'Ease your hips forward until your right knee is above your ankle.',
+    'Breathe in and raise your arms overhead. Breathe slowly, with your tailbone heavy.',
+    'Breathe out, lower your hands to the mat and bring your right knee back.',
+  ],
+  cue: 'Let your hips ease forward as your chest lifts.',
+  benefits: [
+    'Stretches the front of the hip and thigh of the back leg.',
+    'Strengthens the front leg and trains balance.',
+  ],
+  mistakes: [
+    'Arching the lower back instead of stretching the hip.',
+    'Taking too short a step, so that the front heel lifts.',
+  ],
+  easier: {
+    text: 'Put a folded blanket under your back knee, and keep your hands on blocks or on your front thigh.',
+  },
+  startsFrom: 'table-top',
+  counterPose: 'childs-pose',
+  defaultHoldSec: 30,
+  suggestedMaxHoldSec: 60,
+  mechanics: [
+    'kneeling',
+    'loaded-knee-bend',
+    'arms-overhead',
+    'deep-hip-bend',
+    'gentle-backbend',
+    'unsteady-stance',
+  ],
+  advice: {
+    knee: 'Pad your back knee with a folded blanket. If it still hurts, take a short standing lunge and hold a chair.',
+    shoulder: 'Keep your hands on your front thigh.',
+    balance:
+      'Set your front foot a little out to the side, and keep your hands on blocks or a chair.',
+    pregnancy:
+      'Set your front foot a little out to the side, and keep your hands on blocks or a chair.',
+  },
+  posture: { camera: { turn: 30, tilt: 10 } },
+} satisfies PoseSource;

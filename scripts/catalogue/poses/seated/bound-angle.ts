@@ -1,0 +1,48 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'bound-angle',
+  nameEnglish: 'Bound Angle',
+  nameSanskrit: 'Baddha Konasana',
+  aliases: ['butterfly', 'cobbler', "cobbler's pose", 'bhadrasana', 'titli asana'],
+  difficulty: 'beginner',
+  family: 'seated',
+  bodyAreas: ['hips', 'thighs'],
+  twoSided: false,
+  imageDescription:
+    'A person sits upright with the soles of their feet together, knees out to the sides and hands holding their feet.',
+  steps: [
+    'Sit with your legs in front of you, then bend your knees and draw your feet in.',
+    'Put the soles of your feet together, and let your knees fall out to the sides.',
+    'Hold your feet or ankles, with your heels as close as is comfortable.',
+    'Breathe in and sit tall. Breathe out and let your thighs grow heavy.',
+    'To come out, lift your knees together with your hands and straighten your legs.',
+  ],
+  cue: 'Sit tall and let your knees fall by their own weight.',
+  benefits: [
+    'Stretches the inner thighs and groin.',
+    'Trains the back to stay upright while the hips open.',
+  ],
+  mistakes: ['Pressing or bouncing the knees down.', 'Rounding the back to reach the feet.'],
+  easier: {
+    text: 'Sit on a folded blanket, move your feet further away and put a block or cushion under each thigh.',
+  },
+  startsFrom: 'staff',
+  counterPose: 'staff',
+  defaultHoldSec: 45,
+  suggestedMaxHoldSec: 180,
+  mechanics: ['knees-out', 'deep-hip-bend'],
+  advice: {
+    knee: 'Move your feet well forward into a long diamond, and put a cushion under each thigh.',
+    hip: 'Sit high and prop both thighs. After a hip replacement, keep to the limits your surgeon gave you.',
+  },
+  cautions: [
+    {
+      condition: 'pregnancy',
+      level: 'modify',
+      advice:
+        'Prop both thighs, and leave this pose out if you have pain at the front of your pelvis.',
+    },
+  ],
+  posture: { camera: { turn: 30, tilt: 10 } },
+} satisfies PoseSource;

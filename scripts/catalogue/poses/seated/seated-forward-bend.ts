@@ -1,0 +1,52 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'seated-forward-bend',
+  nameEnglish: 'Seated Forward Bend',
+  nameSanskrit: 'Paschimottanasana',
+  aliases: [
+    'seated forward fold',
+    'sitting forward bend',
+    'sit and reach',
+    'pashchimottanasana',
+    'paschimottanasan',
+  ],
+  difficulty: 'beginner',
+  family: 'seated',
+  bodyAreas: ['hamstrings', 'back'],
+  twoSided: false,
+  imageDescription:
+    'A person sits with straight legs, folded forward from the hips and holding their feet.',
+  steps: [
+    'Sit with your legs straight out in front and your toes pointing up.',
+    'Breathe in and sit as tall as you can.',
+    'Breathe out and tip forward from your hips, sliding your hands along your legs.',
+    'Hold your feet, ankles or shins, wherever you reach without pulling.',
+    'Lengthen your back with each breath in, and soften with each breath out.',
+    'Breathe in and walk your hands back to sit up.',
+  ],
+  cue: 'Lead with your chest, and do not pull.',
+  benefits: [
+    'Stretches the backs of the thighs and the calves.',
+    'Stretches the muscles along the spine.',
+  ],
+  mistakes: [
+    'Hauling on the feet to bring the head to the knees.',
+    'Hunching the shoulders and folding from the waist.',
+  ],
+  easier: {
+    text: 'Sit on a folded blanket, bend your knees a little and hold a strap looped round your feet.',
+  },
+  startsFrom: 'staff',
+  counterPose: 'bridge',
+  defaultHoldSec: 30,
+  suggestedMaxHoldSec: 120,
+  mechanics: ['rounded-forward-fold', 'deep-hip-bend'],
+  advice: {
+    'lower-back':
+      'Bend your knees, hold a strap round your feet and stay nearly upright. Stop if pain runs down a leg.',
+    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    pregnancy: 'Take your legs apart to make room for your belly, and stay nearly upright.',
+  },
+  posture: { camera: { turn: 30, tilt: 10 } },
+} satisfies PoseSource;

@@ -1,0 +1,45 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'chair',
+  nameEnglish: 'Chair',
+  nameSanskrit: 'Utkatasana',
+  aliases: ['fierce pose', 'powerful pose', 'awkward pose', 'half squat'],
+  difficulty: 'beginner',
+  family: 'standing',
+  bodyAreas: ['thighs', 'hips', 'core'],
+  twoSided: false,
+  imageDescription:
+    'A person stands with knees bent and hips back as if sitting, chest tipped forward and arms raised beside their ears.',
+  steps: [
+    'Stand with your feet parallel and about hip-width apart.',
+    'Breathe in and raise your arms beside your ears, palms facing each other.',
+    'Breathe out, bend your knees and send your hips back as if to sit on a chair.',
+    'Keep your weight towards your heels, and your knees pointing the same way as your toes.',
+    'Let your chest tip forward with a long back, and breathe steadily.',
+    'Breathe in to straighten your legs, then lower your arms.',
+  ],
+  cue: 'Sit back into your heels and keep breathing.',
+  benefits: [
+    'Strengthens the thighs and buttocks.',
+    'Works the muscles of the back and shoulders.',
+    'Practises the movement of sitting down and standing up.',
+  ],
+  mistakes: [
+    'Letting the knees fall in towards each other.',
+    'Lifting the heels, or sticking the tailbone out until the lower back pinches.',
+  ],
+  easier: {
+    text: 'Bend your knees only a little and keep your hands on your thighs, or lean your back against a wall.',
+  },
+  startsFrom: 'mountain',
+  counterPose: 'standing-forward-bend',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 60,
+  mechanics: ['loaded-knee-bend', 'arms-overhead'],
+  advice: {
+    knee: 'Lean your back on a wall and slide down only a little, keeping your knees above your ankles.',
+    shoulder: 'Keep your palms together in front of your chest.',
+  },
+  posture: { camera: { turn: 30, tilt: 10 } },
+} satisfies PoseSource;
