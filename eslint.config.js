@@ -35,7 +35,8 @@ const BUILD_TIME = ['scripts/**', '*.config.{js,ts}'];
 
 const COLOUR = String.raw`/#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl)a?\(/i`;
 const COLOUR_PROPERTY = '/([cC]olor|^fill|^stroke)$/';
-const COLOUR_NAME = 'Literal[value=/^(?!transparent$|none$)[a-z]+$/]';
+const COLOUR_NAME =
+  'Literal[value=/^(white|black|gr[ae]y|red|orange|yellow|green|blue|purple|pink)$/]';
 const colourLiterals = [
   `Literal[value=${COLOUR}]`,
   `TemplateElement[value.raw=${COLOUR}]`,
@@ -56,6 +57,11 @@ module.exports = defineConfig([
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
+  },
+  {
+    files: TESTS,
+    // `fc.integer()` is how fast-check is written, and Playwright's fixtures need `({}, use)`.
+    rules: { 'import/no-named-as-default-member': 'off', 'no-empty-pattern': 'off' },
   },
   {
     files: ['**/*.js', '**/*.mjs'],

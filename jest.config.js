@@ -7,10 +7,18 @@ const shared = {
 
 const buildTimePaths = ['scripts/', 'tests/config.test.ts', 'tests/lint.test.ts'];
 
+// Metro bundles this source. In the CommonJS build, Babel cannot tell which callbacks are worklets.
+const gestureHandlerSource = {
+  '^(react-native-gesture-handler)$': '$1/src',
+  '^(react-native-gesture-handler)/ReanimatedSwipeable$': '$1/src/components/ReanimatedSwipeable',
+  '^(react-native-gesture-handler)/jest-utils$': '$1/src/jestUtils',
+};
+
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  moduleNameMapper: { ...shared.moduleNameMapper, ...gestureHandlerSource },
   testEnvironment: '<rootDir>/tests/setup/environment.js',
   setupFiles: ['<rootDir>/tests/setup/nativeModules.ts'],
   setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/setup/freshPhone.ts'],

@@ -4,8 +4,8 @@ const IMPORTS = 'import/no-restricted-paths';
 const COLOURS = 'no-restricted-syntax';
 
 const CASES: [file: string, code: string, reported: string[]][] = [
-  ['rules/x.ts', "import '@/app/_layout';", [IMPORTS]],
-  ['rules/x.ts', "import '../app/_layout';", [IMPORTS]],
+  ['rules/x.ts', "import '@/stores/userData';", [IMPORTS]],
+  ['rules/x.ts', "import '../stores/userData';", [IMPORTS]],
   ['rules/x.ts', "import 'react-native';", ['no-restricted-imports']],
   ['rules/x.ts', "import '@/types/pose';", []],
   ['app/x.ts', "import '@/stores/userData';", [IMPORTS]],

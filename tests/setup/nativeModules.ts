@@ -4,6 +4,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('../fakes/asyncStorage')
 );
 
+jest.mock('expo-notifications', () => jest.requireActual('../fakes/notifications'));
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // expo-router's testing library installs the `/mock` entry, so both names get the completed mock.

@@ -26,6 +26,7 @@ export const reanimated = {
   ...stock,
   __esModule: true,
   makeMutable,
+  isWorkletFunction: (value: unknown) => typeof value === 'function' && '__workletHash' in value,
   isSharedValue: (value: unknown) => Object(value)._isReanimatedSharedValue === true,
   useSharedValue: <Value>(initial: Value) => useState(() => makeMutable(initial))[0],
   useAnimatedRef: () => useState(() => ({ current: null }))[0],

@@ -1,21 +1,12 @@
 import { act, cleanup, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
-import * as storage from '@/services/storage/read';
 import { useUserData } from '@/stores/userData';
 import { resetStores } from '@/tests/setup/zustand';
 
 interface LaunchOptions {
   /** Where the fake clock starts. By default it carries on from where it is. */
   now?: Date | string | number;
-}
-
-const { readSnapshot } = storage;
-
-function forgetMemory() {
-  resetStores();
-  // The store keeps its last snapshot to save a read; a new process has none.
-  jest.spyOn(storage, 'readSnapshot').mockImplementationOnce(() => readSnapshot(null));
 }
 
 /** Moves the fake clock on, and lets saves, reminders and renders finish. */
@@ -29,7 +20,7 @@ export async function passTime(ms = 0) {
  */
 export async function renderApp(url = '/', { now }: LaunchOptions = {}) {
   cleanup();
-  forgetMemory();
+  resetStores();
   jest.useFakeTimers({ now: new Date(now ?? Date.now()) });
   const app = renderRouter('./app', { initialUrl: url });
   await passTime();
