@@ -1,0 +1,133 @@
+import {
+  capsuleField,
+  ellipsoidField,
+  inFrame,
+  melt,
+  norm,
+  smoothstep,
+  trim,
+  type Field,
+} from '../render/field';
+import { boundsOfPoints, colourOf, plain, type Part } from '../render/part';
+import { pointToWorld, scale, type Frame } from '../vector';
+import { BUTTOCK, SHOULDER_SLOPE, capsule, neckOf, placed } from './anatomy';
+import type { Appearance } from './appearance';
+import { SIDES, type Skeleton } from './bones';
+import { SHEEN, boneField } from './limbs';
+import { alongSpine, restingTorso } from './torso';
+
+/** Heights are in the resting trunk, above the hip joints. */
+const SHIRT = { hem: 10.5, thickness: 0.4, sleeve: 14, band: 1.1 };
+
+function distanceFrom({ origin: [cx, cy, cz] }: Frame): Field {
+  return (x, y, z) => norm(x - cx, y - cy, z - cz);
+}
+
+/** The seat of the leggings. It holds the top of each thigh, which sinks into the leg's own part. */
+export function hipsPart(skeleton: Skeleton, { build, bottoms }: Appearance): Part {
+  const { trunk } = skeleton;
+  const torso = restingTorso(build);
+  const buttock = capsuleField(BUTTOCK);
+  const pelvis = alongSpine(trunk, (x, y, z) => {
+    const seat = melt(buttock(x, y, z), buttock(-x, y, z), 3);
+    const tuckedIn = 2 * smoothstep(SHIRT.hem - 1.5, SHIRT.hem + 9, y);
+    return Math.max(melt(torso(x, y, z), seat, 3) + tuckedIn, y - SHIRT.hem - 5);
+  });
+  const thighs = SIDES.map((side) => ({
+    field: boneField(skeleton[side], 'thigh', build),
+    fromHip: distanceFrom(skeleton[side].thigh),
+  }));
+  return {
+    field: (x, y, z) => {
+      const toPelvis = pelvis(x, y, z);
+      let nearest = toPelvis;
+      for (const { field, fromHip } of thighs) {
+        const away = fromHip(x, y, z);
+        const root = field(x, y, z) + 0.02 * Math.max(0, away - 15) ** 2;
+        nearest = Math.min(nearest, melt(toPelvis, root, 5 * smoothstep(22, 10, away)));
+      }
+      return nearest;
+    },
+    bounds: boundsOfPoints([skeleton.left.thigh.origin, skeleton.right.thigh.origin], 21),
+    detail: 0.65,
+    paint: plain(bottoms),
+    sheen: SHEEN.leggings,
+  };
+}
+
+/** A T-shirt, with the neck that rises out of it. */
+export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance): Part {
+  const { trunk } = skeleton;
+  const resting = restingTorso(build);
+  const torso = alongSpine(trunk, (x, y, z) => {
+    const loose = SHIRT.thickness * (0.4 + smoothstep(SHIRT.hem + 10, SHIRT.hem, y));
+    return trim(resting(x, y, z) - loose, SHIRT.hem - y, 1);
+  });
+  const neck = capsuleField(placed(trunk.neck, neckOf(build)));
+  const upNeck = inFrame(trunk.neck, (_x, y) => y);
+  const dip = build === 'broad' ? 7.6 : 9.6;
+  const opening = inFrame(trunk.chest, ellipsoidField([0, 24.5, 2], [7.2, dip, 9.4]));
+  const [left, right] = SIDES.map((side) => {
+    const { collar, upperArm } = skeleton[side];
+    const arm = boneField(skeleton[side], 'upperArm', build);
+    const pastHem = inFrame(upperArm, (_x, y) => -y - SHIRT.sleeve);
+    const sleeve: Field = (x, y, z) => {
+      const past = pastHem(x, y, z);
+      return trim(arm(x, y, z) - SHIRT.thickness * (0.3 + smoothstep(-13, 0, past)), past, 0.9);
+    };
+    const slope = capsuleField(placed(collar, SHOULDER_SLOPE, side));
+    // The muscles from the ribs to the arm, which fill the armpit as the arm rises.
+    const ribs = placed(trunk.chest, capsule([8, 3, -0.5], 5), side).from;
+    const armpit = capsuleField(capsule(ribs, 5, pointToWorld(upperArm, [0, -3, 0]), 3.5));
+    const girdle: Field = (x, y, z) => Math.min(slope(x, y, z), armpit(x, y, z));
+    return { sleeve, girdle, fromJoint: distanceFrom(upperArm) };
+  });
+  const joined = (
+    body: number,
+    { sleeve, fromJoint }: typeof left,
+    x: number,
+    y: number,
+    z: number
+  ): number => {
+    const away = fromJoint(x, y, z);
+    if (away > 30) return body;
+    return melt(body, sleeve(x, y, z), 2.4 * smoothstep(13, 6, away));
+  };
+  const [cloth, bare] = [colourOf(top), colourOf(skin)];
+  const band = scale(cloth, 0.88);
+  const reaches = SIDES.map((side) => pointToWorld(skeleton[side].upperArm, [0, -SHIRT.sleeve, 0]));
+  const joints = [
+    trunk.lowerBack,
+    trunk.midBack,
+    trunk.chest,
+    trunk.neck,
+    skeleton.left.upperArm,
+    skeleton.right.upperArm,
+  ];
+  return {
+    field: (x, y, z) => {
+      const shoulders = melt(
+        torso(x, y, z),
+        Math.min(left.girdle(x, y, z), right.girdle(x, y, z)),
+        3.5
+      );
+      const body = melt(
+        shoulders + 0.3 * smoothstep(0.5, -0.7, opening(x, y, z)),
+        neck(x, y, z),
+        3
+      );
+      return Math.min(joined(body, left, x, y, z), joined(body, right, x, y, z));
+    },
+    bounds: boundsOfPoints([...joints.map(({ origin }) => origin), ...reaches], 18),
+    detail: 0.55,
+    paint: (x, y, z) => {
+      const toNeck = neck(x, y, z);
+      if (toNeck > 9) return cloth;
+      if (Math.min(left.sleeve(x, y, z), right.sleeve(x, y, z)) < Math.min(0.3, toNeck))
+        return cloth;
+      const outside = Math.min(opening(x, y, z), Math.max(toNeck - 0.6, 3.5 - upNeck(x, y, z)));
+      return outside < 0 ? bare : outside < SHIRT.band ? band : cloth;
+    },
+    sheen: SHEEN.cloth,
+  };
+}

@@ -1,0 +1,120 @@
+import type { Camera } from '../picture';
+import { WORLD, dot, pointToWorld, type Frame, type Vec3 } from '../vector';
+import { boxField, inFrame, trim } from './field';
+import type { Mesh } from './mesh';
+import { boundsOfPoints, colourOf, plain, type Bounds, type Part } from './part';
+import { BLANKET_SIZE, CHAIR, fieldOfProp, frameOfProp, type Prop } from './props';
+import { cameraFrame, extentAlong } from './view';
+
+type Wall = Extract<Prop, { kind: 'wall' }>;
+type Range = [low: number, high: number];
+
+const MAT = { colour: '#BFD3F6', thickness: 1.4, width: 56, shortest: 84, border: 7 };
+const WALL = { colour: '#DFE5EF', thickness: 5, lowest: 70 };
+/** Whatever is below this height must have mat under it. */
+const NEAR_FLOOR = 14;
+
+function boundsOfBox(frame: Frame, centre: Vec3, size: Vec3): Bounds {
+  const corners = [0, 1, 2, 3, 4, 5, 6, 7].map((corner) => {
+    const at = (axis: number): number => centre[axis] + size[axis] * (((corner >> axis) & 1) - 0.5);
+    return pointToWorld(frame, [at(0), at(1), at(2)]);
+  });
+  return boundsOfPoints(corners, 2.2);
+}
+
+function cork(): Part['paint'] {
+  const [plainCork, fleck] = ['#D5A871', '#C3925A'].map(colourOf);
+  const wave = (a: number, b: number): number => Math.sin(a * 3.1 + 2.3 * Math.sin(b * 1.7));
+  return (x, y, z) => (wave(x, y) + wave(y, z + x) + wave(z, x - y) > 1.5 ? fleck : plainCork);
+}
+
+function stripedBlanket(frame: Frame): Part['paint'] {
+  const [wool, stripe] = ['#E2B6A4', '#F8EDE2'].map(colourOf);
+  return inFrame(frame, (_x, _y, z) => {
+    const fromEnd = BLANKET_SIZE[2] / 2 - Math.abs(z);
+    return Math.abs(Math.abs(fromEnd - 8) - 1.8) < 0.8 ? stripe : wool;
+  });
+}
+
+export function partOfProp(prop: Exclude<Prop, Wall>): Part {
+  const field = fieldOfProp(prop);
+  if (prop.kind === 'strap') {
+    return {
+      field,
+      bounds: boundsOfPoints(prop.through, 2),
+      detail: 0.45,
+      paint: plain('#E8794F'),
+      sheen: 0,
+    };
+  }
+  const frame = frameOfProp(prop);
+  const { paint, room } = {
+    block: { paint: cork(), room: [16, 24, 24] },
+    bolster: { paint: plain('#B69BD6'), room: [24, 22, 66] },
+    blanket: { paint: stripedBlanket(frame), room: BLANKET_SIZE },
+    chair: { paint: plain('#DDB98C'), room: [48, CHAIR.backHeight, 48] },
+  }[prop.kind];
+  const [width, height, length] = room;
+  const bounds = boundsOfBox(frame, [0, height / 2, 0], [width, height, length]);
+  return { field, bounds, detail: 0.7, paint, sheen: 0.1 };
+}
+
+function widened([low, high]: Range, border: number, least: number): Range {
+  const half = Math.max((high - low) / 2 + border, least / 2);
+  return [(low + high) / 2 - half, (low + high) / 2 + half];
+}
+
+/** A panel of wall just large enough to stand behind the meshes. */
+export function partOfWall(wall: Wall, meshes: readonly Mesh[]): Part {
+  const frame = frameOfProp(wall);
+  const [left, right] = widened(extentAlong(meshes, frame.x), MAT.border, MAT.width + 8);
+  const height = Math.max(WALL.lowest, extentAlong(meshes, WORLD.y)[1] + 6);
+  const centre: Vec3 = [
+    (left + right) / 2 - dot(frame.origin, frame.x),
+    height / 2 - 1,
+    -WALL.thickness / 2,
+  ];
+  const size: Vec3 = [right - left, height, WALL.thickness];
+  return {
+    field: inFrame(frame, boxField(centre, size, 1.2)),
+    bounds: boundsOfBox(frame, centre, size),
+    detail: 1.2,
+    paint: plain(WALL.colour),
+    sheen: 0,
+    role: 'backdrop',
+  };
+}
+
+/** A mat under the meshes, along their longer floor axis, and ending at any wall. */
+export function partOfMat(meshes: readonly Mesh[], walls: readonly Wall[], camera: Camera): Part {
+  const across = cameraFrame(camera).x;
+  const [x, z] = [WORLD.x, WORLD.z].map((axis) => {
+    const whole = extentAlong(meshes, axis);
+    const low = extentAlong(meshes, axis, NEAR_FLOOR);
+    const footprint = low[1] > low[0] ? low : whole;
+    // A compact pose has no long axis of its own, so its mat lies across the picture.
+    const claim = Math.max(75, footprint[1] - footprint[0]) + 10 * Math.abs(dot(axis, across));
+    const long: Range = [0, 1].map((end) => (footprint[end] * 2 + whole[end]) / 3) as Range;
+    return {
+      claim,
+      long: widened(long, MAT.border, MAT.shortest),
+      short: widened(footprint, 4, MAT.width),
+    };
+  });
+  const [[left, right], [back, front]] = x.claim >= z.claim ? [x.long, z.short] : [x.short, z.long];
+  const centre: Vec3 = [(left + right) / 2, -MAT.thickness / 2, (back + front) / 2];
+  const outline = boxField(centre, [right - left, 100, front - back], 4);
+  const faces = walls.map(fieldOfProp);
+  return {
+    field: (px, py, pz) => {
+      let edge = outline(px, py, pz);
+      for (const face of faces) edge = Math.max(edge, -face(px, py, pz));
+      return trim(edge, Math.abs(py - centre[1]) - MAT.thickness / 2, 0.8);
+    },
+    bounds: boundsOfBox(WORLD, centre, [right - left, MAT.thickness, front - back]),
+    detail: 1,
+    paint: plain(MAT.colour),
+    sheen: 0,
+    role: 'scenery',
+  };
+}
