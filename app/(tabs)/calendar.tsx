@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { DaySessions } from '@/components/calendar/DaySessions';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useCalendar } from '@/hooks/useCalendar';
+
+export default function CalendarRoute(): ReactElement {
+  const calendar = useCalendar();
+  const header = (
+    <TabHeader title="Calendar" subtitle="Your practice, day by day">
+      <Button variant="plain" icon="list" title="Plans" onPress={() => router.navigate('/plans')} />
+    </TabHeader>
+  );
+  return (
+    <Screen inTab header={header}>
+      <ScrollBody>
+        <MonthGrid calendar={calendar} />
+        <DaySessions calendar={calendar} />
+      </ScrollBody>
+    </Screen>
+  );
+}

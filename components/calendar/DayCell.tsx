@@ -1,0 +1,78 @@
+import { createContext, memo, useContext, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { DateData } from 'react-native-calendars';
+
+import { AppText } from '@/components/ui/AppText';
+import { Tappable } from '@/components/ui/Tappable';
+import { themedStyles } from '@/contexts/ThemeContext';
+import type { CalendarView } from '@/hooks/useCalendar';
+import { spokenDayLabel } from '@/rules/schedule/labels';
+import { radius } from '@/theme';
+import type { Day } from '@/types/plan';
+import type { DayMark } from '@/types/session';
+
+import { DayDot } from './DayDot';
+
+/** The grid library passes its cells nothing of ours, so they read the calendar from here. */
+export const GridContext = createContext<CalendarView | null>(null);
+
+export function DayCell({ date }: { date?: DateData }): ReactElement | null {
+  const calendar = useContext(GridContext);
+  if (!calendar || !date) return null;
+  const day = date.dateString;
+  return (
+    <DayButton
+      day={day}
+      today={calendar.today}
+      mark={calendar.marks[day]}
+      chosen={day === calendar.day}
+      onChoose={calendar.chooseDay}
+    />
+  );
+}
+
+interface DayButtonProps {
+  day: Day;
+  today: Day;
+  mark: DayMark | undefined;
+  chosen: boolean;
+  onChoose: CalendarView['chooseDay'];
+}
+
+const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }: DayButtonProps) {
+  const styles = useStyles();
+  const isToday = day === today;
+  return (
+    <Tappable
+      testID={`day-${day}`}
+      role="radio"
+      aria-checked={chosen}
+      label={spokenDayLabel(day, mark, today)}
+      onPress={() => onChoose(isToday ? null : day)}
+      style={styles.cell}
+    >
+      <View style={[styles.disc, chosen && styles.chosen]}>
+        <AppText
+          variant={isToday || chosen ? 'strong' : 'body'}
+          color={chosen ? 'onFill' : isToday ? 'accentText' : 'text'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {Number(day.slice(8))}
+        </AppText>
+      </View>
+      <DayDot mark={mark} />
+    </Tappable>
+  );
+});
+
+const useStyles = themedStyles((colors) => ({
+  cell: { alignItems: 'center', gap: 2, paddingVertical: 1 },
+  disc: {
+    width: 32,
+    height: 32,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  chosen: { backgroundColor: colors.fill },
+}));

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconLine } from '@/components/ui/IconLine';
+import { Row } from '@/components/ui/Row';
+import { Tag } from '@/components/ui/Tag';
+import { Tappable } from '@/components/ui/Tappable';
+import { useSessionStatus } from '@/hooks/useSessionStatus';
+import { formatPoseCount } from '@/rules/plans/poseCount';
+import { canMarkDone, sessionState } from '@/rules/schedule/sessions';
+import { space, tones, type Tone } from '@/theme';
+import type { Day } from '@/types/plan';
+import type { Session, SessionState } from '@/types/session';
+
+const BADGES: Record<SessionState, { text: string; tone: Tone }> = {
+  pending: { text: 'Planned', tone: 'accent' },
+  done: { text: 'Completed', tone: 'success' },
+  missed: { text: 'Missed', tone: 'neutral' },
+  skipped: { text: 'Skipped', tone: 'neutral' },
+};
+
+interface SessionRowProps {
+  session: Session;
+  today: Day;
+}
+
+export const SessionRow = memo(function SessionRow({
+  session,
+  today,
+}: SessionRowProps): ReactElement {
+  const changeStatus = useSessionStatus();
+  const badge = BADGES[sessionState(session, today)];
+  const done = session.status === 'done';
+  const count = formatPoseCount(session.itemCount);
+  return (
+    <Card testID="session-row" outline={tones[badge.tone].outline} style={styles.card}>
+      <Tappable
+        label={`${session.name}, ${session.time}, ${count}, ${badge.text}`}
+        onPress={() => router.navigate(`/session/${session.id}`)}
+        style={styles.open}
+      >
+        <Row wrap>
+          <AppText variant="subheading" style={styles.name}>
+            {session.name}
+          </AppText>
+          <Tag {...badge} />
+        </Row>
+        <Row wrap gap="md">
+          <IconLine icon="time-outline" text={session.time} />
+          <IconLine icon="body-outline" text={count} />
+        </Row>
+      </Tappable>
+      <Tappable
+        role="checkbox"
+        label={`Done: ${session.name}`}
+        aria-checked={done}
+        disabled={!done && !canMarkDone(session, today)}
+        onPress={() => void changeStatus(session.id, done ? 'pending' : 'done')}
+        style={styles.tick}
+      >
+        <Icon
+          name={done ? 'checkbox' : 'square-outline'}
+          size={28}
+          color={done ? 'success' : 'hint'}
+        />
+        <AppText variant="tag" color="second">
+          Done
+        </AppText>
+      </Tappable>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0 },
+  open: { flex: 1, gap: space.xs, padding: space.lg, paddingRight: 0 },
+  name: { flexShrink: 1 },
+  tick: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { themedStyles, useColors } from '@/contexts/ThemeContext';
+import { cardShadow, radius, space, type ColorName } from '@/theme';
+
+interface CardProps extends ViewProps {
+  outline?: ColorName;
+}
+
+export function Card({ outline = 'accent', style, ...rest }: CardProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.card, { borderColor: useColors()[outline] }, style]} {...rest} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  card: {
+    backgroundColor: colors.card,
+    borderWidth: 2,
+    borderRadius: radius.lg,
+    padding: space.lg,
+    ...cardShadow,
+  },
+}));

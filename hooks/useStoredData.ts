@@ -1,0 +1,18 @@
+import { useEffect } from 'react';
+
+import { dismissNotice, loadUserData, useUserData, type UserDataState } from '@/stores/userData';
+
+interface StoredData extends Pick<UserDataState, 'status' | 'notice'> {
+  retry: () => void;
+  dismissNotice: () => void;
+}
+
+const load = (): void => void loadUserData();
+
+/** Loads the user's data, and says how that went. */
+export function useStoredData(): StoredData {
+  useEffect(load, []);
+  const status = useUserData((state) => state.status);
+  const notice = useUserData((state) => state.notice);
+  return { status, notice, retry: load, dismissNotice };
+}
