@@ -1,0 +1,1 @@
+export { DeferredPlanList as default } from '@/components/plans/deferredScreens';

@@ -1,0 +1,107 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Sortable from 'react-native-sortables';
+
+import { PoseImage } from '@/components/poses/PoseImage';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconLine } from '@/components/ui/IconLine';
+import { Row } from '@/components/ui/Row';
+import { usePose } from '@/hooks/useCatalogue';
+import { holdSeconds, type FormItem, type ItemActions } from '@/hooks/usePlanForm';
+import { holdError } from '@/rules/plans/validate';
+import { space, TOUCH_TARGET } from '@/theme';
+
+import { HoldStepper } from './HoldStepper';
+
+interface ItemRowProps {
+  item: FormItem;
+  index: number;
+  isLast: boolean;
+  showsErrors: boolean;
+  actions: ItemActions;
+}
+
+export const ItemRow = memo(function ItemRow({
+  item,
+  index,
+  isLast,
+  showsErrors,
+  actions,
+}: ItemRowProps): ReactElement {
+  const pose = usePose(item.poseId);
+  const name = pose?.nameEnglish ?? 'Unavailable pose';
+  const error = showsErrors ? holdError(holdSeconds(item.hold)) : undefined;
+
+  return (
+    <Card testID="plan-item" outline={error ? 'error' : 'accent'} style={styles.card}>
+      <Row gap="xs">
+        <Sortable.Handle>
+          <View testID="drag-handle" style={styles.handle}>
+            <Icon name="reorder-three" size={26} color="hint" />
+          </View>
+        </Sortable.Handle>
+        {pose && <PoseImage pose={pose} size="thumb" style={styles.picture} />}
+        <View style={styles.words}>
+          <AppText variant="strong">{name}</AppText>
+          <AppText variant="caption" color="second">
+            {pose?.nameSanskrit ?? 'This pose is no longer in the catalogue.'}
+          </AppText>
+          {pose !== undefined && pose.contraindications.length > 0 && (
+            <IconLine icon="warning-outline" text="Has cautions" color="caution" />
+          )}
+        </View>
+        <IconButton
+          icon="close"
+          label={`Remove ${name}`}
+          size={22}
+          color="hint"
+          onPress={() => actions.remove(item.key)}
+        />
+      </Row>
+      <Row wrap gap="xs">
+        <HoldStepper
+          name={name}
+          value={item.hold}
+          perSide={pose?.twoSided ?? false}
+          invalid={error !== undefined}
+          onChange={(hold) => actions.setHold(item.key, hold)}
+        />
+        <Row style={styles.moves}>
+          <IconButton
+            icon="arrow-up"
+            label={`Move ${name} up`}
+            size={20}
+            color="second"
+            disabled={index === 0}
+            onPress={() => actions.move(index, index - 1)}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={`Move ${name} down`}
+            size={20}
+            color="second"
+            disabled={isLast}
+            onPress={() => actions.move(index, index + 1)}
+          />
+        </Row>
+      </Row>
+      {error !== undefined && (
+        <AppText role="alert" variant="small" color="errorText" style={styles.error}>
+          {error}
+        </AppText>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingHorizontal: space.xs, paddingVertical: space.sm },
+  handle: { width: TOUCH_TARGET, height: 56, alignItems: 'center', justifyContent: 'center' },
+  picture: { width: 56, height: 56 },
+  words: { flex: 1, paddingLeft: space.sm },
+  moves: { gap: 0, marginLeft: 'auto' },
+  error: { paddingHorizontal: space.sm },
+});

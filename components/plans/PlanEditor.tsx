@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { Keyboard, View, type ScrollView } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { PushedHeader } from '@/components/ui/PushedHeader';
+import { Screen } from '@/components/ui/Screen';
+import { bodyStyles, ScrollBody } from '@/components/ui/ScrollBody';
+import { useToast } from '@/contexts/ToastContext';
+import { usePoseFinder } from '@/hooks/useCatalogue';
+import { FORM_TOP, usePlanAnchors } from '@/hooks/usePlanAnchors';
+import { holdSeconds, usePlanForm } from '@/hooks/usePlanForm';
+import { usePlanLeaveGuard } from '@/hooks/usePlanLeaveGuard';
+import { usePlanSave } from '@/hooks/usePlanSave';
+import { holdError, validatePlan } from '@/rules/plans/validate';
+import type { Plan } from '@/types/plan';
+import type { Pose } from '@/types/pose';
+
+import { ItemsSection } from './ItemsSection';
+import { FIELD_ORDER, PlanFieldset } from './PlanFieldset';
+
+const CAUTION_NOTICE = 'Some poses carry cautions';
+
+interface PlanEditorProps {
+  /** Absent for a new plan. */
+  plan?: Plan;
+  firstPose?: Pose;
+}
+
+export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
+  const { draft, isChanged, change, items, itemActions } = usePlanForm(plan, firstPose);
+  const { save, isSaved } = usePlanSave(plan?.id);
+  const leaveQuestion = usePlanLeaveGuard(isChanged && !isSaved);
+  const scrollRef = useAnimatedRef<ScrollView>();
+  const anchors = usePlanAnchors(scrollRef);
+  const findPose = usePoseFinder();
+  const showToast = useToast();
+  const [showsErrors, setShowsErrors] = useState(false);
+
+  const errors = validatePlan(draft);
+  const badHold = items.find((item) => holdError(holdSeconds(item.hold)));
+  const hasCautions = items.some((item) => findPose(item.poseId)?.contraindications.length);
+
+  const submit = async (): Promise<void> => {
+    Keyboard.dismiss();
+    setShowsErrors(true);
+    const firstWrong =
+      FIELD_ORDER.find((field) => errors[field]) ?? badHold?.key ?? (errors.items && 'items');
+    // A frame later, when the messages have taken their room.
+    if (firstWrong) requestAnimationFrame(() => anchors.scrollTo(firstWrong));
+    else if (await save(draft)) {
+      showToast(hasCautions ? { text: CAUTION_NOTICE, tone: 'caution' } : { text: 'Plan saved' });
+    }
+  };
+
+  return (
+    <Screen
+      header={<PushedHeader title={plan ? 'Edit plan' : 'New plan'} parent="/plans" />}
+      footer={<Button title="Save" onPress={submit} />}
+    >
+      <ScrollBody ref={scrollRef} contentContainerStyle={undefined}>
+        <View ref={anchors.at(FORM_TOP)} collapsable={false} style={bodyStyles.content}>
+          <PlanFieldset
+            fields={draft}
+            errors={showsErrors ? errors : {}}
+            anchors={anchors}
+            onChange={change}
+          />
+          <ItemsSection
+            items={items}
+            actions={itemActions}
+            error={showsErrors && !badHold ? errors.items : undefined}
+            showsErrors={showsErrors}
+            anchors={anchors}
+            scrollRef={scrollRef}
+          />
+          {hasCautions && (
+            <Banner
+              tone="caution"
+              text={CAUTION_NOTICE}
+              detail="Each session shows them before the pose."
+            />
+          )}
+        </View>
+      </ScrollBody>
+      {leaveQuestion && (
+        <ConfirmDialog
+          destructive
+          icon="create-outline"
+          title="Discard changes?"
+          sentence="Your changes to this plan are not saved."
+          confirmTitle="Discard"
+          cancelTitle="Keep editing"
+          onConfirm={leaveQuestion.leave}
+          onCancel={leaveQuestion.stay}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { PushedHeader } from '@/components/ui/PushedHeader';
+import { Screen } from '@/components/ui/Screen';
+import { bodyStyles, ScrollBody } from '@/components/ui/ScrollBody';
+import { usePlanActions, usePlans } from '@/hooks/usePlans';
+
+import { DeletePlanDialog } from './DeletePlanDialog';
+import { PlanRow } from './PlanRow';
+import { ReminderNotice } from './ReminderNotice';
+
+export function PlanListScreen(): ReactElement {
+  const plans = usePlans();
+  const { startNew, setActive } = usePlanActions();
+  const [deletingId, setDeletingId] = useState<string | null>(null);
+  const deleting = plans.find((plan) => plan.id === deletingId);
+
+  return (
+    <GestureHandlerRootView>
+      <Screen
+        header={
+          <PushedHeader title="Plans" parent="/calendar">
+            <IconButton
+              icon="add"
+              label="New plan"
+              size={30}
+              color="accentText"
+              onPress={startNew}
+            />
+          </PushedHeader>
+        }
+      >
+        <ScrollBody contentContainerStyle={bodyStyles.list}>
+          {plans.some((plan) => plan.active && plan.reminderOn) && <ReminderNotice onlyIfDenied />}
+          {plans.map((plan) => (
+            <PlanRow
+              key={plan.id}
+              plan={plan}
+              onSetActive={(active) => setActive(plan, active)}
+              onDelete={() => setDeletingId(plan.id)}
+            />
+          ))}
+          {plans.length === 0 && (
+            <EmptyState
+              icon="calendar-outline"
+              title="No plans yet"
+              sentence="Pick a few poses and the days to practise them. Five minutes is a good start."
+            >
+              <Button title="Create" icon="add" onPress={startNew} />
+            </EmptyState>
+          )}
+        </ScrollBody>
+      </Screen>
+      {deleting && <DeletePlanDialog plan={deleting} onClose={() => setDeletingId(null)} />}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { IconLine } from '@/components/ui/IconLine';
+import { usePlanReminderBlock } from '@/hooks/usePlanReminderBlock';
+
+const NOTES = {
+  unsupported: 'Reminders ring only in the phone app.',
+  switchedOff: "All reminders are switched off in this app's settings.",
+};
+
+interface ReminderNoticeProps {
+  onlyIfDenied?: boolean;
+}
+
+/** Says why a reminder would not ring, and shows nothing when it would. */
+export function ReminderNotice({ onlyIfDenied }: ReminderNoticeProps): ReactElement | null {
+  const { reason, openSystemSettings } = usePlanReminderBlock();
+  if (reason === 'denied') {
+    return (
+      <Banner
+        tone="caution"
+        icon="notifications-off-outline"
+        text="Notifications are off for this app"
+        detail="Your plans still work, but reminders will not ring."
+        action={{ label: 'Enable in Settings', onPress: openSystemSettings }}
+      />
+    );
+  }
+  if (reason === null || onlyIfDenied) return null;
+  return <IconLine icon="information-circle-outline" text={NOTES[reason]} />;
+}

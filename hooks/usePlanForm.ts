@@ -1,0 +1,88 @@
+import { useCallback, useMemo, useState } from 'react';
+
+import { draftOf, emptyDraft } from '@/rules/plans/draft';
+import { useToday } from '@/stores/today';
+import type { Plan, PlanDraft } from '@/types/plan';
+import type { Pose } from '@/types/pose';
+
+export type PlanFields = Omit<PlanDraft, 'items'>;
+
+export interface FormItem {
+  /** The same pose may appear twice, so its id cannot tell rows apart. */
+  key: string;
+  poseId: string;
+  /** As typed, which need not be a number. */
+  hold: string;
+}
+
+export interface ItemActions {
+  add: (poses: Pose[]) => void;
+  move: (from: number, to: number) => void;
+  remove: (key: string) => void;
+  setHold: (key: string, hold: string) => void;
+}
+
+interface PlanForm {
+  draft: PlanDraft;
+  isChanged: boolean;
+  change: (changes: Partial<PlanFields>) => void;
+  /** `items` and `itemActions` keep their identity while other fields change. */
+  items: FormItem[];
+  itemActions: ItemActions;
+}
+
+let lastKey = 0;
+
+function formItem(poseId: string, holdSec: number): FormItem {
+  lastKey += 1;
+  return { key: `item-${lastKey}`, poseId, hold: String(holdSec) };
+}
+
+/** NaN, which validation refuses, unless the text is plain digits. */
+export function holdSeconds(hold: string): number {
+  return /^\d+$/.test(hold.trim()) ? Number(hold) : NaN;
+}
+
+/** The editor's unsaved copy of a plan, or of a new one that may start with a pose. */
+export function usePlanForm(plan: Plan | undefined, firstPose: Pose | undefined): PlanForm {
+  const today = useToday();
+  const [initial] = useState<PlanDraft>(() => {
+    if (plan) return draftOf(plan);
+    const items = firstPose ? [{ poseId: firstPose.id, holdSec: firstPose.defaultHoldSec }] : [];
+    return { ...emptyDraft(today), items };
+  });
+  const [fields, setFields] = useState<PlanFields>(initial);
+  const [items, setItems] = useState(() =>
+    initial.items.map(({ poseId, holdSec }) => formItem(poseId, holdSec))
+  );
+
+  const change = useCallback(
+    (changes: Partial<PlanFields>) => setFields((current) => ({ ...current, ...changes })),
+    []
+  );
+  const itemActions = useMemo<ItemActions>(
+    () => ({
+      add(poses) {
+        const added = poses.map((pose) => formItem(pose.id, pose.defaultHoldSec));
+        setItems((current) => [...current, ...added]);
+      },
+      move: (from, to) =>
+        setItems((current) => {
+          const moved = [...current];
+          moved.splice(to, 0, ...moved.splice(from, 1));
+          return moved;
+        }),
+      remove: (key) => setItems((current) => current.filter((item) => item.key !== key)),
+      setHold: (key, hold) =>
+        setItems((current) => current.map((item) => (item.key === key ? { ...item, hold } : item))),
+    }),
+    []
+  );
+
+  const draft: PlanDraft = {
+    ...fields,
+    items: items.map(({ poseId, hold }) => ({ poseId, holdSec: holdSeconds(hold) })),
+  };
+  const isChanged = JSON.stringify(draft) !== JSON.stringify(initial);
+  return { draft, isChanged, change, items, itemActions };
+}
