@@ -2,7 +2,7 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { momentOf, weekdayOf } from '@/rules/days';
-import type { Reminder, ReminderService, SystemPermission } from '@/rules/reminders/types';
+import type { Reminder, ReminderService } from '@/rules/reminders/types';
 
 const CHANNEL_ID = 'practice-reminders';
 
@@ -12,10 +12,6 @@ async function ensureChannel(): Promise<void> {
     name: 'Practice reminders',
     importance: Notifications.AndroidImportance.HIGH,
   });
-}
-
-function toPermission(answer: Notifications.NotificationPermissionsStatus): SystemPermission {
-  return { status: answer.status, canAsk: !answer.granted && answer.canAskAgain };
 }
 
 function toTrigger({ day, time, isWeekly }: Reminder): Notifications.NotificationTriggerInput {
@@ -28,14 +24,18 @@ function toTrigger({ day, time, isWeekly }: Reminder): Notifications.Notificatio
 
 export const reminderService: ReminderService = {
   async readPermission() {
-    return toPermission(await Notifications.getPermissionsAsync());
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (Platform.OS !== 'android' || status === 'granted' || !canAskAgain) return status;
+    // Android 13 says "denied" before it has asked. Asking makes the channel, so that tells.
+    const hasAsked = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+    return hasAsked ? 'denied' : 'undetermined';
   },
 
   async askPermission() {
     // Android 13 shows its prompt only once a channel exists.
     await ensureChannel();
     const request = { ios: { allowAlert: true, allowSound: true }, android: {} };
-    return toPermission(await Notifications.requestPermissionsAsync(request));
+    return (await Notifications.requestPermissionsAsync(request)).status;
   },
 
   async listPending() {

@@ -1,11 +1,9 @@
-import type { ReminderService, SystemPermission } from '@/rules/reminders/types';
-
-const UNSUPPORTED: SystemPermission = { status: 'unsupported', canAsk: false };
+import type { ReminderService } from '@/rules/reminders/types';
 
 /** A browser cannot ring while its page is closed, so the web build schedules nothing. */
 export const reminderService: ReminderService = {
-  readPermission: async () => UNSUPPORTED,
-  askPermission: async () => UNSUPPORTED,
+  readPermission: async () => 'unsupported',
+  askPermission: async () => 'unsupported',
   listPending: async () => [],
   schedule: async () => {},
   cancel: async () => {},

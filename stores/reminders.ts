@@ -18,7 +18,6 @@ export const useReminders = create<RemindersState>(() => ({
   hasFailed: false,
 }));
 
-let wasWanted: boolean | undefined;
 let queue: Promise<void> = Promise.resolve();
 let isQueued = false;
 
@@ -56,13 +55,10 @@ async function reconcile(): Promise<boolean> {
   return outcomes.every((outcome) => outcome.status === 'fulfilled');
 }
 
-/** Asks when a reminder becomes wanted, and not again at every launch after a refusal. */
+/** Asks once, when a reminder is first wanted. After a refusal only the system's settings help. */
 async function settlePermission(isWanted: boolean): Promise<ReminderPermission> {
-  const { status, canAsk } = await reminderService.readPermission();
-  const isNewlyWanted = isWanted && (wasWanted === undefined ? status !== 'denied' : !wasWanted);
-  wasWanted = isWanted;
-  if (canAsk && isNewlyWanted) return (await reminderService.askPermission()).status;
-  return canAsk && !isWanted ? 'undetermined' : status;
+  const permission = await reminderService.readPermission();
+  return isWanted && permission === 'undetermined' ? reminderService.askPermission() : permission;
 }
 
 /** The write starts one more run, which finds nothing to change and so writes nothing. */

@@ -32,16 +32,10 @@ export interface ReminderTap {
   rangAt: Date;
 }
 
-export interface SystemPermission {
-  status: ReminderPermission;
-  /** Android 13 reports `denied` before it has ever asked, so this tells more than the status. */
-  canAsk: boolean;
-}
-
 /** The phone's notifications, as the app needs them. */
 export interface ReminderService {
-  readPermission(): Promise<SystemPermission>;
-  askPermission(): Promise<SystemPermission>;
+  readPermission(): Promise<ReminderPermission>;
+  askPermission(): Promise<ReminderPermission>;
   listPending(): Promise<PendingReminder[]>;
   schedule(reminder: Reminder): Promise<void>;
   cancel(id: string): Promise<void>;

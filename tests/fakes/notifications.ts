@@ -111,6 +111,10 @@ export async function setNotificationChannelAsync(id: string) {
   return null;
 }
 
+export async function getNotificationChannelAsync(id: string) {
+  return state.channels.has(id) ? { id } : null;
+}
+
 export async function scheduleNotificationAsync(request: Request) {
   const { identifier, trigger } = request;
   state.scheduleCalls += 1;
