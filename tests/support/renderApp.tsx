@@ -1,4 +1,4 @@
-import { act, cleanup, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { useUserData } from '@/stores/userData';
@@ -19,7 +19,7 @@ export async function passTime(ms = 0) {
  * Storage and scheduled reminders are kept, so a test may fill them first.
  */
 export async function renderApp(url = '/', { now }: LaunchOptions = {}) {
-  cleanup();
+  await cleanupAsync();
   resetStores();
   jest.useFakeTimers({ now: new Date(now ?? Date.now()) });
   const app = renderRouter('./app', { initialUrl: url });
