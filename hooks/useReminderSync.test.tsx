@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
@@ -10,6 +10,7 @@ import { loadUserData, useUserData } from '@/stores/userData';
 import { fakeStorage } from '@/tests/fakes/asyncStorage';
 import { fakeNotifications as phone } from '@/tests/fakes/notifications';
 import { resetStores } from '@/tests/setup/zustand';
+import { renderApp } from '@/tests/support/renderApp';
 import { aDraft, EVERY_DAY, MONDAY } from '@/tests/support/schedule';
 
 import { useReminderSync } from './useReminderSync';
@@ -114,4 +115,12 @@ test('a tap on a merged reminder opens the calendar', async () => {
   await launch();
   await tap(rings()[0]);
   expect(screen).toHavePathname('/calendar');
+});
+
+test('in the whole app, a cold start opens the session with a way back', async () => {
+  await scheduleEarlier({});
+  phone.tap(rings()[0]);
+  await renderApp('/', { now: momentOf(MONDAY, '07:01') });
+  expect(screen).toHavePathname('/session/p0_2027-01-04');
+  expect(router.canGoBack()).toBe(true);
 });
