@@ -12,15 +12,15 @@ export type TrunkSlice = readonly [y: number, halfWidth: number, front: number, 
 export const TRUNK_SLICES: Record<Build, readonly TrunkSlice[]> = {
   slight: [
     [-8, 10.5, 4, -7.5], [0, 14.4, 6.8, -9.4], [8, 13.9, 7.6, -9.2], [19, 11.6, 7.4, -8.2],
-    [28, 12.6, 8.8, -9.6], [35, 13.6, 10.2, -10.6], [43, 14, 7.6, -10.6], [52, 12, 2, -8],
+    [28, 12.6, 8.8, -9.6], [35, 13.6, 10.2, -10.6], [43, 14, 7.6, -10.6], [53, 10.5, 1.4, -7.6],
   ],
   full: [
     [-8, 11, 4.4, -7.7], [0, 15.2, 7.8, -9.6], [8, 14.9, 8.9, -9.5], [19, 13, 8.6, -8.6],
-    [28, 13.5, 9.7, -9.8], [35, 14.2, 11.2, -10.7], [43, 14.3, 8.1, -10.7], [52, 12, 2.2, -8],
+    [28, 13.5, 9.7, -9.8], [35, 14.2, 11.2, -10.7], [43, 14.3, 8.1, -10.7], [53, 10.5, 1.6, -7.6],
   ],
   broad: [
     [-8, 10.5, 4.4, -7.5], [0, 14.3, 7.3, -9.4], [8, 13.9, 8.2, -9.3], [19, 13.3, 8.5, -8.8],
-    [28, 14.2, 9.2, -10], [35, 15, 9.8, -10.8], [43, 15.3, 8.8, -10.9], [52, 13, 3, -8.4],
+    [28, 14.2, 9.2, -10], [35, 15, 9.8, -10.8], [43, 15.3, 8.8, -10.9], [53, 11.5, 2.4, -8],
   ],
 };
 
@@ -30,9 +30,9 @@ export type LongBone = 'upperArm' | 'forearm' | 'thigh' | 'shin';
 
 // prettier-ignore
 const LIMB_SLICES: Record<LongBone, readonly LimbSlice[]> = {
-  upperArm: [[0, 4, 0], [7, 4.45, 0], [17, 4, 0], [29.5, 3.25, 0]],
+  upperArm: [[0, 4.1, 0], [7, 4.4, 0], [17, 4, 0], [29.5, 3.25, 0]],
   forearm: [[0, 3.25, 0], [7, 3.45, 0], [18, 2.5, 0], [25.5, 2, 0]],
-  thigh: [[0, 7, 0], [12, 7.9, 0.2], [28, 6.4, 0.4], [42, 4.8, 0]],
+  thigh: [[0, 7.3, -0.3], [12, 7.9, 0], [28, 6.55, 0.3], [42, 4.8, 0]],
   shin: [[0, 4.8, 0], [12, 5.15, -0.9], [28, 3.4, -0.4], [40, 2.8, 0]],
 };
 
@@ -57,10 +57,18 @@ export const capsule = (
   toRadius: number = fromRadius
 ): Capsule => ({ from, to, fromRadius, toRadius });
 
+const placedPoint = (frame: Frame, local: Vec3, side: Side | null): Vec3 =>
+  pointToWorld(frame, side === 'right' ? [-local[0], local[1], local[2]] : local);
+
 /** A capsule given in a bone's frame for the left side, in world space. */
 export function placed(frame: Frame, local: Capsule, side: Side | null = null): Capsule {
-  const place = ([x, y, z]: Vec3): Vec3 => pointToWorld(frame, [side === 'right' ? -x : x, y, z]);
-  return { ...local, from: place(local.from), to: place(local.to) };
+  const { from, to, fromRadius, toRadius } = local;
+  return {
+    from: placedPoint(frame, from, side),
+    to: placedPoint(frame, to, side),
+    fromRadius,
+    toRadius,
+  };
 }
 
 export const neckOf = (build: Build): Capsule =>
@@ -68,7 +76,7 @@ export const neckOf = (build: Build): Capsule =>
 
 export const BUTTOCK = capsule([6.2, -1.2, -3.4], 7.6);
 /** In the collar's frame: the slope from the neck to the shoulder. */
-export const SHOULDER_SLOPE = capsule([0, 3.8, -3.4], 4, [13, -0.2, -1.2], 3.8);
+export const SHOULDER_SLOPE = capsule([0, 4.2, -3.4], 4.2, [12, 0.2, -1.2], 3.4);
 
 export const SKULL = capsule([0, 10.2, -0.2], 7.9, [0, 10.4, 2.6], 7.6);
 export const JAW = capsule([0, 6, 3.4], 6.2, [0, -0.2, 6.6], 2.4);

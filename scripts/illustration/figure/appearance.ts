@@ -23,7 +23,7 @@ export const APPEARANCES: readonly Appearance[] = [
   person('full', 'curls', ['#96603F', '#2B2222', '#F4B845', '#3F6C96']),
   person('slight', 'lowBun', ['#F3C9AB', '#A65C32', '#55B596', '#47627E']),
   person('broad', 'cropped', ['#87563A', '#262020', '#6FA8F5', '#535E7A']),
-  person('full', 'bob', ['#EEC0A0', '#B9B7BD', '#9583E3', '#505681']),
+  person('full', 'bob', ['#EEC0A0', '#8E8A90', '#9583E3', '#505681']),
   person('slight', 'bun', ['#BE8458', '#2B2224', '#F2806F', '#42688A']),
   person('broad', 'short', ['#F0C2A0', '#7A5636', '#4F86E0', '#5B667C']),
 ];

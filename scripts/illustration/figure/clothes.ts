@@ -9,12 +9,14 @@ import {
   type Field,
 } from '../render/field';
 import { boundsOfPoints, colourOf, plain, type Part } from '../render/part';
-import { pointToWorld, scale, type Frame } from '../vector';
+import { dot, pointToWorld, scale, type Frame } from '../vector';
 import { BUTTOCK, SHOULDER_SLOPE, capsule, neckOf, placed } from './anatomy';
 import type { Appearance } from './appearance';
 import { SIDES, type Skeleton } from './bones';
 import { SHEEN, boneField } from './limbs';
 import { alongSpine, restingTorso } from './torso';
+
+const { abs, max, min } = Math;
 
 /** Heights are in the resting trunk, above the hip joints. */
 const SHIRT = { hem: 10.5, thickness: 0.4, sleeve: 14, band: 1.1 };
@@ -29,9 +31,9 @@ export function hipsPart(skeleton: Skeleton, { build, bottoms }: Appearance): Pa
   const torso = restingTorso(build);
   const buttock = capsuleField(BUTTOCK);
   const pelvis = alongSpine(trunk, (x, y, z) => {
-    const seat = melt(buttock(x, y, z), buttock(-x, y, z), 3);
+    const seat = buttock(max(abs(x), BUTTOCK.from[0]), y, z) + 0.5 * smoothstep(6, 0, abs(x));
     const tuckedIn = 2 * smoothstep(SHIRT.hem - 1.5, SHIRT.hem + 9, y);
-    return Math.max(melt(torso(x, y, z), seat, 3) + tuckedIn, y - SHIRT.hem - 5);
+    return max(melt(torso(x, y, z), seat, 3) + tuckedIn, y - SHIRT.hem - 5);
   });
   const thighs = SIDES.map((side) => ({
     field: boneField(skeleton[side], 'thigh', build),
@@ -43,12 +45,12 @@ export function hipsPart(skeleton: Skeleton, { build, bottoms }: Appearance): Pa
       let nearest = toPelvis;
       for (const { field, fromHip } of thighs) {
         const away = fromHip(x, y, z);
-        const root = field(x, y, z) + 0.02 * Math.max(0, away - 15) ** 2;
-        nearest = Math.min(nearest, melt(toPelvis, root, 5 * smoothstep(22, 10, away)));
+        const root = field(x, y, z) + 0.5 * smoothstep(18, 6, away) + 0.02 * max(0, away - 17) ** 2;
+        nearest = min(nearest, melt(toPelvis, root, 7 * smoothstep(24, 8, away)));
       }
       return nearest;
     },
-    bounds: boundsOfPoints([skeleton.left.thigh.origin, skeleton.right.thigh.origin], 21),
+    bounds: boundsOfPoints([skeleton.left.thigh.origin, skeleton.right.thigh.origin], 23),
     detail: 0.65,
     paint: plain(bottoms),
     sheen: SHEEN.leggings,
@@ -65,21 +67,28 @@ export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance):
   });
   const neck = capsuleField(placed(trunk.neck, neckOf(build)));
   const upNeck = inFrame(trunk.neck, (_x, y) => y);
-  const dip = build === 'broad' ? 7.6 : 9.6;
-  const opening = inFrame(trunk.chest, ellipsoidField([0, 24.5, 2], [7.2, dip, 9.4]));
+  const dip = build === 'broad' ? 7.8 : 9.8;
+  const opening = inFrame(trunk.chest, ellipsoidField([0, 25, 2.4], [7.2, dip, 9]));
   const [left, right] = SIDES.map((side) => {
     const { collar, upperArm } = skeleton[side];
     const arm = boneField(skeleton[side], 'upperArm', build);
     const pastHem = inFrame(upperArm, (_x, y) => -y - SHIRT.sleeve);
     const sleeve: Field = (x, y, z) => {
       const past = pastHem(x, y, z);
-      return trim(arm(x, y, z) - SHIRT.thickness * (0.3 + smoothstep(-13, 0, past)), past, 0.9);
+      return trim(
+        arm(x, y, z) - SHIRT.thickness * (2.2 * smoothstep(-14, 1, past) - 0.8),
+        past,
+        0.9
+      );
     };
     const slope = capsuleField(placed(collar, SHOULDER_SLOPE, side));
     // The muscles from the ribs to the arm, which fill the armpit as the arm rises.
-    const ribs = placed(trunk.chest, capsule([8, 3, -0.5], 5), side).from;
-    const armpit = capsuleField(capsule(ribs, 5, pointToWorld(upperArm, [0, -3, 0]), 3.5));
-    const girdle: Field = (x, y, z) => Math.min(slope(x, y, z), armpit(x, y, z));
+    const raised = smoothstep(0.2, -0.9, dot(upperArm.y, trunk.chest.y));
+    const ribs = placed(trunk.chest, capsule([7.5 + 1.2 * raised, 5, -1.5], 5), side).from;
+    const armpit = capsuleField(
+      capsule(ribs, 6, pointToWorld(upperArm, [0, -2 - 6 * raised, 0]), 2.4 + 1.3 * raised)
+    );
+    const girdle: Field = (x, y, z) => melt(slope(x, y, z), armpit(x, y, z), 5);
     return { sleeve, girdle, fromJoint: distanceFrom(upperArm) };
   });
   const joined = (
@@ -91,7 +100,7 @@ export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance):
   ): number => {
     const away = fromJoint(x, y, z);
     if (away > 30) return body;
-    return melt(body, sleeve(x, y, z), 2.4 * smoothstep(13, 6, away));
+    return melt(body, sleeve(x, y, z), 5 * smoothstep(16, 4, away));
   };
   const [cloth, bare] = [colourOf(top), colourOf(skin)];
   const band = scale(cloth, 0.88);
@@ -106,26 +115,21 @@ export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance):
   ];
   return {
     field: (x, y, z) => {
-      const shoulders = melt(
-        torso(x, y, z),
-        Math.min(left.girdle(x, y, z), right.girdle(x, y, z)),
-        3.5
-      );
+      const shoulders = melt(torso(x, y, z), min(left.girdle(x, y, z), right.girdle(x, y, z)), 3.5);
       const body = melt(
         shoulders + 0.3 * smoothstep(0.5, -0.7, opening(x, y, z)),
         neck(x, y, z),
         3
       );
-      return Math.min(joined(body, left, x, y, z), joined(body, right, x, y, z));
+      return min(joined(body, left, x, y, z), joined(body, right, x, y, z));
     },
     bounds: boundsOfPoints([...joints.map(({ origin }) => origin), ...reaches], 18),
     detail: 0.55,
     paint: (x, y, z) => {
       const toNeck = neck(x, y, z);
       if (toNeck > 9) return cloth;
-      if (Math.min(left.sleeve(x, y, z), right.sleeve(x, y, z)) < Math.min(0.3, toNeck))
-        return cloth;
-      const outside = Math.min(opening(x, y, z), Math.max(toNeck - 0.6, 3.5 - upNeck(x, y, z)));
+      if (min(left.sleeve(x, y, z), right.sleeve(x, y, z)) < min(0.3, toNeck)) return cloth;
+      const outside = min(opening(x, y, z), max(toNeck - 0.6, 3.5 - upNeck(x, y, z)));
       return outside < 0 ? bare : outside < SHIRT.band ? band : cloth;
     },
     sheen: SHEEN.cloth,

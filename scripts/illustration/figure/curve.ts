@@ -1,3 +1,5 @@
+const { max, min } = Math;
+
 const STEPS = 256;
 
 /** A smooth curve through one column of a table whose first column rises. Level past its ends. */
@@ -9,12 +11,12 @@ export function curveThrough(
   const start = rows[0][0];
   const step = (rows[last][0] - start) / STEPS;
   const slope = (i: number): number => {
-    const [before, after] = [rows[Math.max(0, i - 1)], rows[Math.min(last, i + 1)]];
+    const [before, after] = [rows[max(0, i - 1)], rows[min(last, i + 1)]];
     return (after[column] - before[column]) / (after[0] - before[0]);
   };
   const table = Float64Array.from({ length: STEPS + 2 }, (_, index) => {
-    const at = start + Math.min(index, STEPS) * step;
-    const i = Math.min(
+    const at = start + min(index, STEPS) * step;
+    const i = min(
       last - 1,
       rows.findLastIndex((row) => row[0] <= at)
     );
@@ -24,7 +26,7 @@ export function curveThrough(
     return rows[i][column] + rise + width * t * (1 - t) * (slope(i) * (1 - t) - slope(i + 1) * t);
   });
   return (at) => {
-    const place = Math.min(STEPS, Math.max(0, (at - start) / step));
+    const place = min(STEPS, max(0, (at - start) / step));
     const index = place | 0;
     return table[index] + (table[index + 1] - table[index]) * (place - index);
   };

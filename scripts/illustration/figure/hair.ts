@@ -19,7 +19,7 @@ const SWEPT_BACK: Cut['hairline'] = [[0, 14.2], [25, 13.6], [50, 11.4], [70, 8.4
 // prettier-ignore
 const BARBERED: Cut['hairline'] = [[0, 13.4], [25, 13.5], [46, 13], [62, 10.4], [74, 7], [82, 7], [92, 9], [106, 7.6], [128, 4.2], [180, 2.8]];
 // prettier-ignore
-const OVER_EARS: Cut['hairline'] = [[0, 14], [22, 13], [45, 10.8], [62, 6.5], [76, 2.6], [100, 1.6], [180, 1.2]];
+const OVER_EARS: Cut['hairline'] = [[0, 14.4], [22, 13.4], [45, 11.2], [64, 7], [80, 2], [100, 0.8], [180, 0.6]];
 
 /** Ridges that run from the hairline to a point at height `y` on the back of the head. */
 const combedTo =
@@ -40,9 +40,9 @@ const CUTS: Record<HairStyle, Cut> = {
   bob: {
     hairline: OVER_EARS,
     depth: (x, y, z) =>
-      0.9 +
-      1.5 * smoothstep(13, 4, y) +
-      0.08 * Math.sin(19 * Math.atan2(x, z - 3)) * smoothstep(18, 14, y),
+      1.1 +
+      1.9 * smoothstep(13, 4, y) +
+      0.16 * Math.sin(15 * Math.atan2(x, z - 3)) * smoothstep(18, 14, y),
   },
   short: {
     hairline: BARBERED,

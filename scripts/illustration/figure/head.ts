@@ -15,6 +15,8 @@ import type { Appearance, Build } from './appearance';
 import type { Skeleton } from './bones';
 import { SHEEN } from './limbs';
 
+const { abs, max, sqrt } = Math;
+
 /* Everything here is in the head's frame, for the left half, and is mirrored. */
 
 const cranium = ellipsoidField([0, 10.1, 1.1], [7.1, 7.7, 8.8]);
@@ -37,7 +39,7 @@ function shapeOf(build: Build): Field {
     capsule([3 + square, 3.5 - square, 3], 2, [0.35 + square, -0.1, 6.6], 1.9)
   );
   return (signedX, y, z) => {
-    const x = Math.abs(signedX);
+    const x = abs(signedX);
     let head = melt(scalp(x, y, z), melt(jaw(x, y, z), jaw(-x, y, z), 1), 3);
     if (z > 5) {
       head += 0.4 * smoothstep(2.8, 0, norm((x - 2.9) * 0.8, (y - 7.9) * 1.2, (z - 9) * 0.5));
@@ -51,9 +53,9 @@ function shapeOf(build: Build): Field {
 /** From 0 to 1: how much of a point a curved stroke covers. The stroke thins toward its ends. */
 function stroke(x: number, y: number, halfLength: number, sag: number, thickness: number): number {
   const t = x / halfLength;
-  if (Math.abs(t) >= 1) return 0;
-  const half = (thickness / 2) * Math.sqrt(1 - t * t);
-  return smoothstep(half + 0.06, half - 0.06, Math.abs(y + sag * (1 - t * t)));
+  if (abs(t) >= 1) return 0;
+  const half = (thickness / 2) * sqrt(1 - t * t);
+  return smoothstep(half + 0.06, half - 0.06, abs(y + sag * (1 - t * t)));
 }
 
 function faceOf({ skin, hair, build }: Appearance): Part['paint'] {
@@ -70,7 +72,7 @@ function faceOf({ skin, hair, build }: Appearance): Part['paint'] {
   const brow = mix(scale(colourOf(hair), 0.75), lash, 0.3);
   return (signedX, y, z) => {
     if (z < 5) return bare;
-    const x = Math.abs(signedX);
+    const x = abs(signedX);
     let colour = mix(
       bare,
       blush,
@@ -93,7 +95,7 @@ export function headPart({ trunk }: Skeleton, appearance: Appearance): Part {
   const upNeck = inFrame(trunk.neck, (_x, y) => y);
   return {
     field: (x, y, z) => {
-      const nape = neck(x, y, z) + 0.05 * Math.max(0, 6.5 - upNeck(x, y, z)) ** 2;
+      const nape = neck(x, y, z) + 0.05 * max(0, 6.5 - upNeck(x, y, z)) ** 2;
       return melt(head(x, y, z), nape, 1.8);
     },
     bounds: boundsOfHead(trunk.head, 15),

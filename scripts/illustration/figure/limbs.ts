@@ -7,6 +7,8 @@ import type { Appearance, Build } from './appearance';
 import type { LimbBone, Side } from './bones';
 import { curveThrough } from './curve';
 
+const { max, min } = Math;
+
 type Limbs = Record<LimbBone, Frame>;
 
 export const SHEEN = { skin: 0.45, cloth: 0.12, leggings: 0.5, hair: 0.6 };
@@ -21,7 +23,7 @@ export function boneField(limbs: Limbs, bone: LongBone, build: Build): Field {
   const radius = curveThrough(slices, 1);
   const forward = curveThrough(slices, 2);
   return inFrame(limbs[bone], (x, y, z) => {
-    const past = y > 0 ? y : Math.max(0, -y - length);
+    const past = y > 0 ? y : max(0, -y - length);
     return norm(x, past, z - forward(-y)) - radius(-y);
   });
 }
@@ -29,7 +31,7 @@ export function boneField(limbs: Limbs, bone: LongBone, build: Build): Field {
 /** Two bones, with a fillet that grows with the bend so that a straight joint does not swell. */
 function hinged(limbs: Limbs, upper: LongBone, lower: LongBone, build: Build): Field {
   const [above, below] = [boneField(limbs, upper, build), boneField(limbs, lower, build)];
-  const fillet = 0.3 + 1.2 * smoothstep(1, 0.5, dot(limbs[upper].y, limbs[lower].y));
+  const fillet = 0.3 + 0.6 * smoothstep(1, 0.5, dot(limbs[upper].y, limbs[lower].y));
   return (x, y, z) => melt(above(x, y, z), below(x, y, z), fillet);
 }
 
@@ -58,7 +60,7 @@ export function armParts(limbs: Limbs, hand: Capsule[], { build, skin }: Appeara
       field: (x, y, z) =>
         arm(x, y, z) +
         0.5 * smoothstep(4.5, 0, aboveWrist(x, y, z)) +
-        smoothstep(-9, -2, upArm(x, y, z)),
+        1.5 * smoothstep(-11, -2, upArm(x, y, z)),
       bounds: boundsOfPoints([upperArm.origin, forearm.origin, wrist.origin], 6.5),
       detail: 0.55,
     },
@@ -67,8 +69,8 @@ export function armParts(limbs: Limbs, hand: Capsule[], { build, skin }: Appeara
       field: (x, y, z) => {
         const above = aboveWrist(x, y, z);
         const stump =
-          lower(x, y, z) + 0.2 * smoothstep(1.5, -1, above) + 4 * smoothstep(4.5, 16, above);
-        return melt(melt(palm(x, y, z), digits(x, y, z), 0.6), stump, 1.6);
+          lower(x, y, z) + 0.25 * smoothstep(2.5, -1, above) + 4 * smoothstep(4.5, 16, above);
+        return melt(melt(palm(x, y, z), digits(x, y, z), 0.6), stump, 2);
       },
       bounds: boundsOfCapsules(
         [...hand, { ...hand[0], to: pointToWorld(forearm, [0, -19, 0]) }],
@@ -94,7 +96,7 @@ export function legParts(limbs: Limbs, side: Side, { build, skin, bottoms }: App
       field: (x, y, z) => {
         const past = pastCuff(x, y, z);
         if (past < -8) return leg(x, y, z);
-        return Math.min(thigh(x, y, z), trim(shin(x, y, z), past - 0.3, 0.8));
+        return min(thigh(x, y, z), trim(shin(x, y, z), past - 0.3, 0.8));
       },
       bounds: boundsOfPoints([limbs.thigh.origin, limbs.shin.origin, limbs.foot.origin], 10),
       detail: 0.65,
@@ -103,7 +105,7 @@ export function legParts(limbs: Limbs, side: Side, { build, skin, bottoms }: App
     },
     {
       field: (x, y, z) => {
-        const bare = Math.max(shin(x, y, z) + CUFF.thickness, -pastCuff(x, y, z) - 3);
+        const bare = max(shin(x, y, z) + CUFF.thickness, -pastCuff(x, y, z) - 3);
         return melt(melt(sole(x, y, z), bare, 2.2), digits(x, y, z), 1.2);
       },
       bounds: boundsOfCapsules([...foot, ...toes, ankle], 2),

@@ -5,6 +5,8 @@ import type { Build } from './appearance';
 import { TRUNK_JOINTS, type Skeleton } from './bones';
 import { curveThrough } from './curve';
 
+const { max, sqrt } = Math;
+
 const SPINE = ['lowerBack', 'midBack', 'chest'] as const;
 /** How far on each side of a spinal joint its bend is spread, in centimetres. */
 const SPREAD = 11;
@@ -61,7 +63,7 @@ export function restingTorso(build: Build): Field {
     const halfDepth = (ahead - back(y)) / 2;
     const u = (x / halfWidth(y)) ** 2;
     const w = ((z - ahead + halfDepth) / halfDepth) ** 2;
-    const reach = Math.sqrt(0.7 * (u + w) + 0.3 * Math.sqrt(u * u + w * w));
-    return trim((reach - 1) * (halfDepth + 1.5), Math.max(bottom - y, y - top), 7);
+    const reach = sqrt(0.7 * (u + w) + 0.3 * sqrt(u * u + w * w));
+    return trim((reach - 1) * (halfDepth + 1.5), max(bottom - y, y - top), 7);
   };
 }

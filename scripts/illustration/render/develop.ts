@@ -5,6 +5,8 @@ import type { Mesh } from './mesh';
 import { rasterOf, type Raster } from './raster';
 import { viewOf } from './view';
 
+const { max, min } = Math;
+
 /** Samples per pixel, each way. */
 const SAMPLES = 2;
 /** Pictures below this size are drafts, and are lit from fewer directions. */
@@ -17,7 +19,7 @@ const SHADE_RICHNESS = 0.5;
 function contourAt({ depth, size }: Raster, at: number, reach: number, jump: number): number {
   const slant = Math.round(reach * 0.7);
   const twice = 2 * depth[at];
-  const drop = Math.max(
+  const drop = max(
     twice - depth[at - reach] - depth[at + reach],
     twice - depth[at - reach * size] - depth[at + reach * size],
     twice - depth[at - slant * (size + 1)] - depth[at + slant * (size + 1)],
@@ -34,12 +36,12 @@ export function develop(
   spacing: number
 ): Picture {
   const view = viewOf(meshes, camera);
-  const litMeshes = lit(meshes, view.frame, spacing * 1.3, size < FULL_SIZE ? 20 : 72);
+  const litMeshes = lit(meshes, view.frame, spacing * 1.3, size < FULL_SIZE ? 14 : 56);
   const raster = rasterOf(litMeshes, view, size * SAMPLES);
   const { origin, x: right, y: up, z: toward } = view.frame;
   const step = view.span / raster.size;
   const centre = (raster.size - 1) / 2;
-  const reach = Math.max(1, Math.round(raster.size / 600));
+  const reach = max(1, Math.round(raster.size / 600));
   const pixels = new Uint8ClampedArray(size * size * 4);
   const sum = new Float64Array(4);
 
@@ -58,11 +60,11 @@ export function develop(
     const contour = part.role ? 0 : contourAt(raster, at, reach, view.span / 170);
     const light = raster.light[at] * (1 - CONTOUR_DARKNESS * contour);
     const gleam = raster.gleam[at] * (1 - contour);
-    const richness = SHADE_RICHNESS * Math.max(0, 1 - light);
-    const brightest = Math.max(colour[0], colour[1], colour[2], 0.01);
+    const richness = SHADE_RICHNESS * max(0, 1 - light);
+    const brightest = max(colour[0], colour[1], colour[2], 0.01);
     for (let channel = 0; channel < 3; channel++) {
-      const deepened = 1 + richness * (1.6 * (colour[channel] / brightest) - 1.25);
-      sum[channel] += opacity * Math.min(1, colour[channel] * deepened * light + gleam);
+      const deepened = 1 + richness * max(-0.8, 3 * (colour[channel] / brightest) - 2.6);
+      sum[channel] += opacity * min(1, colour[channel] * deepened * light + gleam);
     }
     sum[3] += opacity;
   }

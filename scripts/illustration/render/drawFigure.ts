@@ -27,7 +27,7 @@ export function drawFigure(
   { skeleton, hands, props, appearance, camera }: Figure,
   size: number
 ): Picture {
-  const coarseness = clamp(FULL_SIZE / size, 1, 1.7);
+  const coarseness = clamp(FULL_SIZE / size, 1, 1.9);
   const mesh = (part: Part): Mesh => meshOf(part, part.detail * coarseness);
   const walls = props.filter((prop) => prop.kind === 'wall');
   const solids = [

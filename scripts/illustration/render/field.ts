@@ -1,10 +1,13 @@
 import type { Capsule } from '../solid';
 import type { Frame, Vec3 } from '../vector';
 
+// Bound once: under Jest every read of a global is slow, and fields run millions of times.
+const { abs, max, min, sqrt } = Math;
+
 /** Signed distance to a surface in centimetres, negative inside. It may be approximate. */
 export type Field = (x: number, y: number, z: number) => number;
 
-export const norm = (x: number, y: number, z: number): number => Math.sqrt(x * x + y * y + z * z);
+export const norm = (x: number, y: number, z: number): number => sqrt(x * x + y * y + z * z);
 
 export function smoothstep(from: number, to: number, value: number): number {
   const t = (value - from) / (to - from);
@@ -13,7 +16,7 @@ export function smoothstep(from: number, to: number, value: number): number {
 
 /** The union of two distances, with a fillet about `width` wide. */
 export function melt(a: number, b: number, width: number): number {
-  const overlap = width - Math.abs(a - b);
+  const overlap = width - abs(a - b);
   const nearer = a < b ? a : b;
   return overlap > 0 ? nearer - (overlap * overlap * overlap) / (6 * width * width) : nearer;
 }
@@ -24,20 +27,20 @@ export const trim = (a: number, b: number, width: number): number => -melt(-a, -
 export function capsuleField({ from, to, fromRadius, toRadius }: Capsule): Field {
   const [ax, ay, az] = from;
   const span = norm(to[0] - ax, to[1] - ay, to[2] - az);
-  if (span <= Math.abs(fromRadius - toRadius) + 1e-6) {
+  if (span <= abs(fromRadius - toRadius) + 1e-6) {
     const [cx, cy, cz] = fromRadius > toRadius ? from : to;
-    const radius = Math.max(fromRadius, toRadius);
+    const radius = max(fromRadius, toRadius);
     return (x, y, z) => norm(x - cx, y - cy, z - cz) - radius;
   }
   const [ux, uy, uz] = [(to[0] - ax) / span, (to[1] - ay) / span, (to[2] - az) / span];
   const taper = (toRadius - fromRadius) / span;
-  const lean = taper / Math.sqrt(1 - taper * taper);
+  const lean = taper / sqrt(1 - taper * taper);
   return (x, y, z) => {
     const along = (x - ax) * ux + (y - ay) * uy + (z - az) * uz;
     const squared = (x - ax) ** 2 + (y - ay) ** 2 + (z - az) ** 2;
-    const out = Math.sqrt(Math.max(0, squared - along * along));
-    const nearest = Math.min(span, Math.max(0, along + out * lean));
-    return Math.sqrt(out * out + (along - nearest) ** 2) - fromRadius - taper * nearest;
+    const out = sqrt(max(0, squared - along * along));
+    const nearest = min(span, max(0, along + out * lean));
+    return sqrt(out * out + (along - nearest) ** 2) - fromRadius - taper * nearest;
   };
 }
 
@@ -56,9 +59,7 @@ export function ellipsoidField([cx, cy, cz]: Vec3, [rx, ry, rz]: Vec3): Field {
     const v = (y - cy) / ry;
     const w = (z - cz) / rz;
     const reach = norm(u, v, w);
-    return reach < 1e-6
-      ? -Math.min(rx, ry, rz)
-      : (reach * (reach - 1)) / norm(u / rx, v / ry, w / rz);
+    return reach < 1e-6 ? -min(rx, ry, rz) : (reach * (reach - 1)) / norm(u / rx, v / ry, w / rz);
   };
 }
 
@@ -68,11 +69,11 @@ export function boxField(
   rounding: number
 ): Field {
   return (x, y, z) => {
-    const u = Math.abs(x - cx) - width / 2 + rounding;
-    const v = Math.abs(y - cy) - height / 2 + rounding;
-    const w = Math.abs(z - cz) - depth / 2 + rounding;
-    const outside = norm(Math.max(u, 0), Math.max(v, 0), Math.max(w, 0));
-    return outside + Math.min(0, Math.max(u, v, w)) - rounding;
+    const u = abs(x - cx) - width / 2 + rounding;
+    const v = abs(y - cy) - height / 2 + rounding;
+    const w = abs(z - cz) - depth / 2 + rounding;
+    const outside = norm(max(u, 0), max(v, 0), max(w, 0));
+    return outside + min(0, max(u, v, w)) - rounding;
   };
 }
 

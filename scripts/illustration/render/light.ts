@@ -1,18 +1,10 @@
-import {
-  WORLD,
-  add,
-  directionToWorld,
-  distance,
-  mix,
-  normalise,
-  scale,
-  type Frame,
-  type Vec3,
-} from '../vector';
+import { add, directionToWorld, normalise, scale, type Frame, type Vec3 } from '../vector';
 import { smoothstep } from './field';
 import type { Mesh } from './mesh';
-import { shadeFrom } from './shadow';
-import { extentAlong } from './view';
+import { addShadow, castersOf, shadowMapOf, type Casters } from './shadow';
+import { nearSideOf } from './view';
+
+const { abs, max, sqrt } = Math;
 
 /** A mesh with the light at each point: `light` multiplies its colour and `gleam` adds white. */
 export interface LitMesh extends Mesh {
@@ -28,8 +20,8 @@ const KEY_SPREAD = 0.36;
 function allRound(count: number): Vec3[] {
   return Array.from({ length: count }, (_, i) => {
     const y = 1 - (2 * i + 1) / count;
-    const angle = i * Math.PI * (3 - Math.sqrt(5));
-    const out = Math.sqrt(1 - y * y);
+    const angle = i * Math.PI * (3 - sqrt(5));
+    const out = sqrt(1 - y * y);
     return [out * Math.cos(angle), y, out * Math.sin(angle)];
   });
 }
@@ -51,24 +43,23 @@ function softened(values: Float32Array, { quads }: Mesh, passes: number): Float3
   return values;
 }
 
+/** On a flat surface, faint shadows spread wide while the deep ones at a contact stay tight. */
+function pooled(loss: Float32Array, mesh: Mesh): Float32Array {
+  const tight = softened(loss, mesh, 4);
+  const wide = softened(tight.slice(), mesh, 30);
+  return wide.map((value, i) => value + smoothstep(0.08, 0.2, tight[i]) * (tight[i] - value));
+}
+
 /** The share of light from the directions that each point of each mesh loses to shadow. */
-function lossFrom(directions: Vec3[], meshes: readonly Mesh[], texel: number): Float32Array[] {
-  const casters = meshes.filter(({ part }) => !part.role);
-  const [x, y, z] = [WORLD.x, WORLD.y, WORLD.z].map((axis) => extentAlong(casters, axis));
-  const low: Vec3 = [x[0], y[0], z[0]];
-  const high: Vec3 = [x[1], y[1], z[1]];
+function lossFrom(directions: Vec3[], casters: Casters, meshes: readonly Mesh[]): Float32Array[] {
   const losses = meshes.map(({ points }) => new Float32Array(points.length / 3));
   for (const direction of directions) {
-    const shade = shadeFrom(
-      direction,
-      casters,
-      mix(low, high, 0.5),
-      distance(low, high) / 2,
-      texel
-    );
-    meshes.forEach((mesh, i) => shade(mesh, losses[i], 1 / directions.length));
+    const map = shadowMapOf(casters, direction);
+    meshes.forEach((mesh, i) => addShadow(map, mesh, losses[i], 1 / directions.length));
   }
-  return meshes.map((mesh, i) => softened(losses[i], mesh, mesh.part.role ? 7 : 2));
+  return meshes.map((mesh, i) =>
+    mesh.part.role ? pooled(losses[i], mesh) : softened(losses[i], mesh, 2)
+  );
 }
 
 /** Lights the meshes with a broad key light and an even sky, sampled from `rays` directions. */
@@ -83,9 +74,14 @@ export function lit(
   const keyRays = allRound(Math.round(rays / 4)).map((ray) =>
     normalise(add(key, scale(ray, KEY_SPREAD)))
   );
-  const keyLoss = lossFrom(keyRays, meshes, texel);
-  const skyLoss = lossFrom(allRound(rays), meshes, texel);
-  return meshes.map((mesh, m) => {
+  const casters = castersOf(
+    meshes.filter(({ part }) => !part.role),
+    texel
+  );
+  const visible = meshes.map((mesh) => nearSideOf(mesh, camera.z));
+  const keyLoss = lossFrom(keyRays, casters, visible);
+  const skyLoss = lossFrom(allRound(rays), casters, visible);
+  return visible.map((mesh, m) => {
     const { normals, part } = mesh;
     const light = new Float32Array(normals.length / 3);
     const gleam = new Float32Array(light.length);
@@ -93,7 +89,7 @@ export function lit(
       normals[3 * i] * to[0] + normals[3 * i + 1] * to[1] + normals[3 * i + 2] * to[2];
     for (let i = 0; i < light.length; i++) {
       // An open surface gathers a quarter of the light from all round.
-      const open = Math.max(0, 1 - 4 * skyLoss[m][i]);
+      const open = max(0, 1 - 4 * skyLoss[m][i]);
       if (part.role) {
         const turnedAway = 0.16 * (1 - smoothstep(-0.4, 0.6, facing(i, key)));
         const shadow = 0.42 * smoothstep(1.05, -0.1, open) + 0.06 * keyLoss[m][i];
@@ -101,8 +97,8 @@ export function lit(
         continue;
       }
       const direct = smoothstep(-0.45, 1.15, facing(i, key)) - 0.62 * keyLoss[m][i];
-      const rim = (1 - Math.abs(facing(i, camera.z))) ** 2 * Math.max(0, facing(i, camera.x));
-      const highlight = Math.max(0, facing(i, half)) ** 14 * Math.max(0, 1 - keyLoss[m][i]);
+      const rim = (1 - abs(facing(i, camera.z))) ** 2 * max(0, facing(i, camera.x));
+      const highlight = max(0, facing(i, half)) ** 14 * max(0, 1 - keyLoss[m][i]);
       light[i] = 0.4 + 0.3 * open + 0.36 * direct + 0.16 * rim * open;
       gleam[i] = part.sheen * 0.16 * highlight + 0.07 * rim * open;
     }

@@ -1,6 +1,8 @@
 import { norm, type Field } from './field';
 import type { Part } from './part';
 
+const { abs, ceil, max, min, sqrt } = Math;
+
 /** A part's surface. Points and normals are x, y, z triples; a quad is four point numbers. */
 export interface Mesh {
   part: Part;
@@ -10,7 +12,7 @@ export interface Mesh {
 }
 
 /** Fields are approximate, so a block is skipped only when it is this much clear of the surface. */
-const CAUTION = 1.35;
+const CAUTION = 1.5;
 const LEAF = 2;
 
 /** Moves a point onto the surface, and appends it and its normal. */
@@ -32,7 +34,7 @@ function settle(
   const ny = c + d - a - b;
   const nz = b + d - a - c;
   const size = norm(nx, ny, nz) || 1;
-  const step = Math.max(-cell / 2, Math.min(cell / 2, ((a + b + c + d) * h) / size)) / size;
+  const step = max(-cell / 2, min(cell / 2, ((a + b + c + d) * h) / size)) / size;
   points.push(x - nx * step, y - ny * step, z - nz * step);
   normals.push(nx / size, ny / size, nz / size);
 }
@@ -41,7 +43,7 @@ function settle(
 export function meshOf(part: Part, cell: number): Mesh {
   const { field, bounds } = part;
   const [x0, y0, z0] = bounds.min;
-  const [nx, ny, nz] = bounds.max.map((max, axis) => Math.ceil((max - bounds.min[axis]) / cell));
+  const [nx, ny, nz] = bounds.max.map((far, axis) => ceil((far - bounds.min[axis]) / cell));
   const row = nx + LEAF + 1;
   const layer = row * (ny + LEAF + 1);
   // In both grids 0 means "not visited".
@@ -98,7 +100,7 @@ export function meshOf(part: Part, cell: number): Mesh {
     if (i >= nx || j >= ny || k >= nz) return;
     const half = size / 2;
     const clear = field(x0 + (i + half) * cell, y0 + (j + half) * cell, z0 + (k + half) * cell);
-    if (Math.abs(clear) > half * cell * Math.sqrt(3) * CAUTION) return;
+    if (abs(clear) > half * cell * sqrt(3) * CAUTION) return;
     for (let c = 0; c < 8; c++) {
       const u = i + (c & 1) * half,
         v = j + ((c >> 1) & 1) * half,

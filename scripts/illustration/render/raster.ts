@@ -2,6 +2,8 @@ import type { LitMesh } from './light';
 import { inFrame } from './field';
 import type { View } from './view';
 
+const { ceil, floor, max, min } = Math;
+
 /** What is nearest the viewer at each sample of a square grid, top row first. */
 export interface Raster {
   size: number;
@@ -34,10 +36,10 @@ function fill(
     cy = screen[3 * c + 1] - ay;
   const area = bx * cy - by * cx;
   if (area === 0) return;
-  const left = Math.max(0, Math.ceil(ax + Math.min(0, bx, cx)));
-  const right = Math.min(size - 1, Math.floor(ax + Math.max(0, bx, cx)));
-  const top = Math.max(0, Math.ceil(ay + Math.min(0, by, cy)));
-  const bottom = Math.min(size - 1, Math.floor(ay + Math.max(0, by, cy)));
+  const left = max(0, ceil(ax + min(0, bx, cx)));
+  const right = min(size - 1, floor(ax + max(0, bx, cx)));
+  const top = max(0, ceil(ay + min(0, by, cy)));
+  const bottom = min(size - 1, floor(ay + max(0, by, cy)));
   for (let y = top; y <= bottom; y++) {
     for (let x = left; x <= right; x++) {
       const s = ((x - ax) * cy - (y - ay) * cx) / area;

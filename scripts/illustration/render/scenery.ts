@@ -9,7 +9,7 @@ import { cameraFrame, extentAlong } from './view';
 type Wall = Extract<Prop, { kind: 'wall' }>;
 type Range = [low: number, high: number];
 
-const MAT = { colour: '#BFD3F6', thickness: 1.4, width: 56, shortest: 84, border: 7 };
+const MAT = { colour: '#BFD3F6', thickness: 1.6, width: 56, shortest: 84, border: 7 };
 const WALL = { colour: '#DFE5EF', thickness: 5, lowest: 70 };
 /** Whatever is below this height must have mat under it. */
 const NEAR_FLOOR = 14;
@@ -109,7 +109,7 @@ export function partOfMat(meshes: readonly Mesh[], walls: readonly Wall[], camer
     field: (px, py, pz) => {
       let edge = outline(px, py, pz);
       for (const face of faces) edge = Math.max(edge, -face(px, py, pz));
-      return trim(edge, Math.abs(py - centre[1]) - MAT.thickness / 2, 0.8);
+      return trim(edge, Math.abs(py - centre[1]) - MAT.thickness / 2, 1.6);
     },
     bounds: boundsOfBox(WORLD, centre, [right - left, MAT.thickness, front - back]),
     detail: 1,

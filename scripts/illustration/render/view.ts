@@ -45,3 +45,38 @@ export function viewOf(meshes: readonly Mesh[], camera: Camera): View {
     span: Math.max(right - left, top - bottom) / (1 - 2 * MARGIN),
   };
 }
+
+/** The mesh without the quads that are turned well away from the viewer. */
+export function nearSideOf({ part, points, normals, quads }: Mesh, [x, y, z]: Vec3): Mesh {
+  const renumbered = new Int32Array(points.length / 3).fill(-1);
+  const near = {
+    points: new Float32Array(points.length),
+    normals: new Float32Array(points.length),
+    quads: new Int32Array(quads.length),
+  };
+  const shows = (point: number): boolean =>
+    normals[3 * point] * x + normals[3 * point + 1] * y + normals[3 * point + 2] * z > -0.25;
+  let pointCount = 0;
+  let cornerCount = 0;
+  for (let i = 0; i < quads.length; i += 4) {
+    if (!(shows(quads[i]) || shows(quads[i + 1]) || shows(quads[i + 2]) || shows(quads[i + 3])))
+      continue;
+    for (let corner = i; corner < i + 4; corner++) {
+      const point = quads[corner];
+      if (renumbered[point] < 0) {
+        for (let axis = 0; axis < 3; axis++) {
+          near.points[3 * pointCount + axis] = points[3 * point + axis];
+          near.normals[3 * pointCount + axis] = normals[3 * point + axis];
+        }
+        renumbered[point] = pointCount++;
+      }
+      near.quads[cornerCount++] = renumbered[point];
+    }
+  }
+  return {
+    part,
+    points: near.points.subarray(0, 3 * pointCount),
+    normals: near.normals.subarray(0, 3 * pointCount),
+    quads: near.quads.subarray(0, cornerCount),
+  };
+}
