@@ -1,5 +1,5 @@
 import type { Capsule } from '../solid';
-import { type Frame, type Vec3, moved, pointToWorld, turned } from '../vector';
+import { type Frame, type Vec3, WORLD, moved, pointToWorld, turned } from '../vector';
 import { BUILD, type Digit, type Finger, FINGERS, type HandPose } from './anatomy';
 
 /** One bone of a digit. Its frame has y along the bone and z out of the pad. */
@@ -23,7 +23,6 @@ export interface HandBody {
   mounts: Capsule;
 }
 
-const HAND_SPACE: Frame = { origin: [0, 0, 0], x: [1, 0, 0], y: [0, 1, 0], z: [0, 0, 1] };
 const CUP_SHARE: Record<Finger, number> = { index: 0, middle: 0, ring: 0.45, little: 1 };
 const CUP_PIVOT: Vec3 = [0, 2, 0];
 
@@ -47,17 +46,18 @@ function chain(digit: Digit, root: Frame, bends: readonly number[]): DigitBone[]
 function knuckleFrame(finger: Finger, cup: number): Frame {
   const fold = cup * CUP_SHARE[finger];
   const [x, y, z] = BUILD[finger].root;
-  const shaft = turned(turned(moved(HAND_SPACE, CUP_PIVOT), 'x', fold * 0.6), 'y', fold * 0.7);
+  const shaft = turned(turned(moved(WORLD, CUP_PIVOT), 'x', fold * 0.6), 'y', fold * 0.7);
   return moved(shaft, [x, y - CUP_PIVOT[1], z]);
 }
 
 function fingerBones(finger: Finger, pose: HandPose): DigitBone[] {
-  const [spread, ...bends] = pose[finger];
-  return chain(finger, turned(knuckleFrame(finger, pose.cup), 'z', -spread), bends);
+  const [spread, knuckle, middle, end] = pose[finger];
+  const root = turned(turned(knuckleFrame(finger, pose.cup), 'x', knuckle), 'z', -spread);
+  return chain(finger, root, [0, middle, end]);
 }
 
 function thumbBones({ thumb: [spread, lift, twist, knuckle, end] }: HandPose): DigitBone[] {
-  const aimed = turned(turned(moved(HAND_SPACE, BUILD.thumb.root), 'z', -spread), 'x', lift);
+  const aimed = turned(turned(moved(WORLD, BUILD.thumb.root), 'z', -spread), 'x', lift);
   // The saddle joint rolls the pad toward the fingers as the thumb lifts: this is opposition.
   const roll = 55 + lift * 0.8 + twist;
   return chain('thumb', turned(aimed, 'y', -roll), [0, knuckle, end]);
@@ -79,11 +79,11 @@ export function handBody(pose: HandPose): HandBody {
       const { from, fromRadius } = digits[finger][0];
       return capsule([BUILD[finger].root[0] * 0.48, 1.6, -0.15], from, 1.25, fromRadius + 0.06);
     }),
-    heel: capsule([-1.1, 1.2, 0], [1.1, 1.2, 0], 1.5, 1.5),
-    edge: capsule([-1.75, 2.6, 0.15], pointToWorld(littleKnuckle, [-0.05, -1.4, 0.25]), 1.35, 1),
-    ball: capsule([1.1, 2.9, 0.1], pointToWorld(thumbShaft.frame, [0, 3, 0.45]), 1.4, 1.1),
+    heel: capsule([-0.95, 1.5, 0], [0.95, 1.5, 0], 1.5, 1.5),
+    edge: capsule([-1.75, 2.6, 0.15], pointToWorld(littleKnuckle, [0, -1.1, 0.15]), 1.4, 1),
+    ball: capsule([1.1, 3, 0.25], pointToWorld(thumbShaft.frame, [0, 3, 0.45]), 1.5, 1.15),
     web: capsule([2.1, 6, -0.05], pointToWorld(thumbShaft.frame, [0, 4, 0.2]), 0.95, 0.75),
-    mounts: capsule([2.5, 8.6, 0.45], pointToWorld(littleKnuckle, [0.2, 0.35, 0.35]), 0.85, 0.8),
+    mounts: capsule([2.1, 8.2, 0.2], pointToWorld(littleKnuckle, [0.6, 0.1, 0.1]), 0.85, 0.8),
   };
 }
 
