@@ -69,7 +69,11 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // tsc checks the same, and this rule takes most of the lint's time.
+      'import/namespace': 'off',
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],
