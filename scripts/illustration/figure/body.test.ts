@@ -48,6 +48,13 @@ describe('the drawn body', () => {
   );
 });
 
+it('leaves a bun out in a headstand, and keeps it when upright', () => {
+  const backOfHair = (head) =>
+    -extentAlong([meshOf(hairPart(head, APPEARANCES[0], []), 0.8)], WORLD.z)[0];
+  expect(backOfHair(moved(WORLD, [0, 149, 0]))).toBeGreaterThan(10.5);
+  expect(backOfHair(turned(moved(WORLD, [0, 18.1, 0]), 'z', 180))).toBeLessThan(9.5);
+});
+
 it('shares the appearances out among ids', () => {
   const chosen = Array.from({ length: 100 }, (_, i) => appearanceFor(`pose-${i}`));
   expect(new Set(chosen).size).toBe(APPEARANCES.length);

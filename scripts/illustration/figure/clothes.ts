@@ -37,16 +37,27 @@ export function hipsPart(skeleton: Skeleton, { build, bottoms }: Appearance): Pa
   });
   const thighs = SIDES.map((side) => ({
     field: boneField(skeleton[side], 'thigh', build),
+    // From the buttock down the back of the thigh, so that a bent hip has one long curve.
+    hamstring: capsuleField(
+      capsule(
+        placed(trunk.pelvis, BUTTOCK, side).from,
+        BUTTOCK.fromRadius - 0.9,
+        pointToWorld(skeleton[side].thigh, [0, -19, -0.4]),
+        6.4
+      )
+    ),
     fromHip: distanceFrom(skeleton[side].thigh),
   }));
   return {
     field: (x, y, z) => {
       const toPelvis = pelvis(x, y, z);
       let nearest = toPelvis;
-      for (const { field, fromHip } of thighs) {
+      for (const { field, hamstring, fromHip } of thighs) {
         const away = fromHip(x, y, z);
-        const root = field(x, y, z) + 0.5 * smoothstep(18, 6, away) + 0.02 * max(0, away - 17) ** 2;
-        nearest = min(nearest, melt(toPelvis, root, 7 * smoothstep(24, 8, away)));
+        const root = field(x, y, z) + 0.7 * smoothstep(20, 6, away) + 0.02 * max(0, away - 17) ** 2;
+        const share = smoothstep(24, 8, away);
+        const leg = melt(root, hamstring(x, y, z), 3 * share);
+        nearest = min(nearest, melt(toPelvis, leg, 5.5 * share));
       }
       return nearest;
     },
@@ -88,7 +99,7 @@ export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance):
     const armpit = capsuleField(
       capsule(ribs, 6, pointToWorld(upperArm, [0, -2 - 6 * raised, 0]), 2.4 + 1.3 * raised)
     );
-    const girdle: Field = (x, y, z) => melt(slope(x, y, z), armpit(x, y, z), 5);
+    const girdle: Field = (x, y, z) => melt(slope(x, y, z) - 0.3, armpit(x, y, z), 5);
     return { sleeve, girdle, fromJoint: distanceFrom(upperArm) };
   });
   const joined = (
@@ -103,7 +114,7 @@ export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance):
     return melt(body, sleeve(x, y, z), 5 * smoothstep(16, 4, away));
   };
   const [cloth, bare] = [colourOf(top), colourOf(skin)];
-  const band = scale(cloth, 0.88);
+  const band = scale(cloth, 0.93);
   const reaches = SIDES.map((side) => pointToWorld(skeleton[side].upperArm, [0, -SHIRT.sleeve, 0]));
   const joints = [
     trunk.lowerBack,

@@ -13,7 +13,7 @@ const SAMPLES = 2;
 const FULL_SIZE = 500;
 const CONTOUR_DARKNESS = 0.3;
 /** How much deeper a colour's hue grows in shade, so that skin turns warm and not grey. */
-const SHADE_RICHNESS = 0.5;
+const SHADE_RICHNESS = 0.42;
 
 /** From 0 to 1: how sharply the surface drops away within `reach` samples. */
 function contourAt({ depth, size }: Raster, at: number, reach: number, jump: number): number {

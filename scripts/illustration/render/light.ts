@@ -99,7 +99,8 @@ export function lit(
       const direct = smoothstep(-0.45, 1.15, facing(i, key)) - 0.62 * keyLoss[m][i];
       const rim = (1 - abs(facing(i, camera.z))) ** 2 * max(0, facing(i, camera.x));
       const highlight = max(0, facing(i, half)) ** 14 * max(0, 1 - keyLoss[m][i]);
-      light[i] = 0.4 + 0.3 * open + 0.36 * direct + 0.16 * rim * open;
+      light[i] =
+        0.39 + 0.28 * open + 0.33 * direct + 0.08 * facing(i, camera.z) + 0.16 * rim * open;
       gleam[i] = part.sheen * 0.16 * highlight + 0.07 * rim * open;
     }
     return { ...mesh, light, gleam };

@@ -8,7 +8,7 @@ const { ceil, floor, max, min } = Math;
 export interface Raster {
   size: number;
   /** The mesh's place in the list, plus one. 0 where there is nothing. */
-  owner: Uint8Array;
+  owner: Uint16Array;
   /** Centimetres toward the viewer. */
   depth: Float32Array;
   light: Float32Array;
@@ -60,7 +60,7 @@ function fill(
 export function rasterOf(meshes: readonly LitMesh[], { frame, span }: View, size: number): Raster {
   const raster: Raster = {
     size,
-    owner: new Uint8Array(size * size),
+    owner: new Uint16Array(size * size),
     depth: new Float32Array(size * size).fill(FAR),
     light: new Float32Array(size * size),
     gleam: new Float32Array(size * size),

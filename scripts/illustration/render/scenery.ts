@@ -4,13 +4,14 @@ import { boxField, inFrame, trim } from './field';
 import type { Mesh } from './mesh';
 import { boundsOfPoints, colourOf, plain, type Bounds, type Part } from './part';
 import { BLANKET_SIZE, CHAIR, fieldOfProp, frameOfProp, type Prop } from './props';
+import { partOfStrap } from './strap';
 import { cameraFrame, extentAlong } from './view';
 
 type Wall = Extract<Prop, { kind: 'wall' }>;
 type Range = [low: number, high: number];
 
 const MAT = { colour: '#BFD3F6', thickness: 1.6, width: 56, shortest: 84, border: 7 };
-const WALL = { colour: '#DFE5EF', thickness: 5, lowest: 70 };
+const WALL = { colour: '#D9E1EE', thickness: 5, lowest: 70, reach: 18 };
 /** Whatever is below this height must have mat under it. */
 const NEAR_FLOOR = 14;
 
@@ -37,16 +38,7 @@ function stripedBlanket(frame: Frame): Part['paint'] {
 }
 
 export function partOfProp(prop: Exclude<Prop, Wall>): Part {
-  const field = fieldOfProp(prop);
-  if (prop.kind === 'strap') {
-    return {
-      field,
-      bounds: boundsOfPoints(prop.through, 2),
-      detail: 0.45,
-      paint: plain('#E8794F'),
-      sheen: 0,
-    };
-  }
+  if (prop.kind === 'strap') return partOfStrap(prop.through);
   const frame = frameOfProp(prop);
   const { paint, room } = {
     block: { paint: cork(), room: [16, 24, 24] },
@@ -56,7 +48,7 @@ export function partOfProp(prop: Exclude<Prop, Wall>): Part {
   }[prop.kind];
   const [width, height, length] = room;
   const bounds = boundsOfBox(frame, [0, height / 2, 0], [width, height, length]);
-  return { field, bounds, detail: 0.7, paint, sheen: 0.1 };
+  return { field: fieldOfProp(prop), bounds, detail: 0.7, paint, sheen: 0.1 };
 }
 
 function widened([low, high]: Range, border: number, least: number): Range {
@@ -64,10 +56,13 @@ function widened([low, high]: Range, border: number, least: number): Range {
   return [(low + high) / 2 - half, (low + high) / 2 + half];
 }
 
-/** A panel of wall just large enough to stand behind the meshes. */
+/** A panel of wall just large enough for whatever comes near it. */
 export function partOfWall(wall: Wall, meshes: readonly Mesh[]): Part {
   const frame = frameOfProp(wall);
-  const [left, right] = widened(extentAlong(meshes, frame.x), MAT.border, MAT.width + 8);
+  const face = fieldOfProp(wall);
+  const nearest = extentAlong(meshes, frame.z)[0] - dot(frame.origin, frame.z);
+  const beside = extentAlong(meshes, frame.x, (x, y, z) => face(x, y, z) - nearest - WALL.reach);
+  const [left, right] = widened(beside, MAT.border * 2, MAT.width + 12);
   const height = Math.max(WALL.lowest, extentAlong(meshes, WORLD.y)[1] + 6);
   const centre: Vec3 = [
     (left + right) / 2 - dot(frame.origin, frame.x),
@@ -85,20 +80,29 @@ export function partOfWall(wall: Wall, meshes: readonly Mesh[]): Part {
   };
 }
 
+/** The range along a floor axis, stretched or cut to end at each wall that faces along it. */
+function upToWalls([low, high]: Range, axis: Vec3, walls: readonly Wall[]): Range {
+  const footOf = (sign: number): number | undefined => {
+    const wall = walls.find((each) => sign * dot(frameOfProp(each).z, axis) > 0.99);
+    return wall && dot(wall.at, axis);
+  };
+  return [footOf(1) ?? low, footOf(-1) ?? high];
+}
+
 /** A mat under the meshes, along their longer floor axis, and ending at any wall. */
 export function partOfMat(meshes: readonly Mesh[], walls: readonly Wall[], camera: Camera): Part {
   const across = cameraFrame(camera).x;
   const [x, z] = [WORLD.x, WORLD.z].map((axis) => {
     const whole = extentAlong(meshes, axis);
-    const low = extentAlong(meshes, axis, NEAR_FLOOR);
+    const low = extentAlong(meshes, axis, (_x, y) => y - NEAR_FLOOR);
     const footprint = low[1] > low[0] ? low : whole;
     // A compact pose has no long axis of its own, so its mat lies across the picture.
     const claim = Math.max(75, footprint[1] - footprint[0]) + 10 * Math.abs(dot(axis, across));
     const long: Range = [0, 1].map((end) => (footprint[end] * 2 + whole[end]) / 3) as Range;
     return {
       claim,
-      long: widened(long, MAT.border, MAT.shortest),
-      short: widened(footprint, 4, MAT.width),
+      long: upToWalls(widened(long, MAT.border, MAT.shortest), axis, walls),
+      short: upToWalls(widened(footprint, 4, MAT.width), axis, walls),
     };
   });
   const [[left, right], [back, front]] = x.claim >= z.claim ? [x.long, z.short] : [x.short, z.long];

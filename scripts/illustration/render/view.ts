@@ -1,5 +1,6 @@
 import type { Camera } from '../picture';
 import { WORLD, moved, turned, type Frame, type Vec3 } from '../vector';
+import type { Field } from './field';
 import type { Mesh } from './mesh';
 
 /** What the picture shows: a frame at its centre (x right, y up, z toward the viewer). */
@@ -15,17 +16,17 @@ const MARGIN = 0.04;
 export const cameraFrame = ({ turn, tilt }: Camera): Frame =>
   turned(turned(WORLD, 'y', turn), 'x', -tilt);
 
-/** How far the meshes reach along a direction, counting only points below `ceiling`. */
+/** How far the meshes reach along a direction, counting only points inside `region`. */
 export function extentAlong(
   meshes: readonly Mesh[],
   [x, y, z]: Vec3,
-  ceiling = Infinity
+  region?: Field
 ): [low: number, high: number] {
   let low = Infinity;
   let high = -Infinity;
   for (const { points } of meshes) {
     for (let i = 0; i < points.length; i += 3) {
-      if (points[i + 1] > ceiling) continue;
+      if (region && region(points[i], points[i + 1], points[i + 2]) > 0) continue;
       const along = points[i] * x + points[i + 1] * y + points[i + 2] * z;
       if (along < low) low = along;
       if (along > high) high = along;
