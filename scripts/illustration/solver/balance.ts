@@ -1,4 +1,5 @@
-import { add, dot, mix, radians, scale, type Vec3 } from '../vector';
+import type { Capsule } from '../solid';
+import { radians } from '../vector';
 import type { Body, Bone } from './body';
 import { lengthGoal, wish, type Goal } from './goal';
 import type { Landmark } from './landmark';
@@ -21,13 +22,33 @@ const MASS: Record<Bone, number> = {
   toes: 0.2,
 };
 
-const HEADINGS = Array.from({ length: 16 }, (_, index): Vec3 => {
+const HEADINGS = Array.from({ length: 16 }, (_, index) => {
   const angle = radians(index * 22.5);
-  return [Math.sin(angle), 0, Math.cos(angle)];
+  return { sin: Math.sin(angle), cos: Math.cos(angle) };
 });
 
 /** Nobody balances on the very edge of a foot. */
 const COMFORT = 2.5;
+
+/** How far the centre of mass lies outside the base, seen from above. Negative inside. */
+function overhangOf({ flesh }: Body, shares: number[], base: Capsule[]): number {
+  let x = 0;
+  let z = 0;
+  flesh.forEach(({ from, to }, index) => {
+    x += ((from[0] + to[0]) / 2) * shares[index];
+    z += ((from[2] + to[2]) / 2) * shares[index];
+  });
+  let worst = -Infinity;
+  for (const { sin, cos } of HEADINGS) {
+    let edge = -Infinity;
+    for (const { from, to, fromRadius } of base) {
+      const reach = Math.max(from[0] * sin + from[2] * cos, to[0] * sin + to[2] * cos);
+      edge = Math.max(edge, reach + fromRadius / 2);
+    }
+    worst = Math.max(worst, x * sin + z * cos - edge);
+  }
+  return worst;
+}
 
 /** Keeps the centre of mass over the places that carry weight. */
 export function balanceGoals(resting: Body, bearing: Landmark[]): Goal[] {
@@ -37,21 +58,17 @@ export function balanceGoals(resting: Body, bearing: Landmark[]): Goal[] {
     return MASS[bone] / 100 / pieces;
   });
 
+  const measured = new WeakMap<Body, number>();
   const overhang = (body: Body): number => {
-    const centre = body.flesh.reduce<Vec3>(
-      (sum, { from, to }, index) => add(sum, scale(mix(from, to, 0.5), shares[index])),
-      [0, 0, 0]
-    );
-    const base = bearing.flatMap((landmark) => landmark.solids(body));
-    let worst = -Infinity;
-    for (const heading of HEADINGS) {
-      let edge = -Infinity;
-      for (const { from, to, fromRadius } of base) {
-        edge = Math.max(edge, Math.max(dot(from, heading), dot(to, heading)) + fromRadius / 2);
-      }
-      worst = Math.max(worst, dot(centre, heading) - edge);
-    }
-    return worst;
+    const size =
+      measured.get(body) ??
+      overhangOf(
+        body,
+        shares,
+        bearing.flatMap(({ solids }) => solids(body))
+      );
+    measured.set(body, size);
+    return size;
   };
 
   const over = lengthGoal(

@@ -5,7 +5,7 @@ import { nameOf, type Body, type Bone, type Figure } from './body';
 import { DOWN } from './direction';
 import { extentOf, gapBetween, radiusAt } from './gap';
 import { lengthGoal, type Goal } from './goal';
-import type { Support } from './supports';
+import { SQUASH, type Support } from './supports';
 
 const ARM: Bone[] = ['upperArm', 'forearm', 'hand'];
 const LEG: Bone[] = ['thigh', 'shin', 'foot', 'toes'];
@@ -83,7 +83,7 @@ export function clearanceOf(figure: Figure, support: Support): (body: Body) => G
     );
     propsOf(figure.resting).forEach(({ kind }, which) => {
       if (kind === 'strap') return;
-      const padded = kind === 'bolster' || kind === 'blanket' ? 1.5 : 0;
+      const padded = kind === 'bolster' || kind === 'blanket' ? SQUASH[kind] + 1.5 : 0;
       keepOut(
         `the ${name} stays out of the ${kind}`,
         2,

@@ -70,3 +70,12 @@ export function touchGoals(a: Landmark, b: Landmark): Goal[] {
     ),
   ];
 }
+
+/** Which side of `b` it is that `a` lies on: what decides which of two crossed limbs is on top. */
+export function approachGoal(a: Landmark, b: Landmark, from: Vec3, words: string): Goal {
+  const misses = (body: Body): Vec3 => {
+    const pair = nearestPair(b.solids(body), [capsule(a.point(body), 0)]);
+    return turnBetween(normalise(bridgeBetween(...pair)), from);
+  };
+  return { ...angleGoal(`the ${a.name} lies ${words} of the ${b.name}`, misses, 40), weight: 0.3 };
+}

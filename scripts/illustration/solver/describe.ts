@@ -1,6 +1,5 @@
 import { SIDES, type Side } from '../figure/bones';
-import type { SpineJoint } from '../figure/joints';
-import { SPINE_MOTIONS } from '../figure/joints';
+import { SPINE_MOTIONS, type SpineJoint } from '../figure/joints';
 import { LIMB_SLOTS, SPINE_SLOTS } from '../figure/posing';
 import { degrees, type Vec3 } from '../vector';
 import { nameOf } from './body';
@@ -15,7 +14,7 @@ const AXIS_WORDS = [
 ];
 
 /** A unit vector in the words that a sketch uses. */
-export function directionInWords(vector: Vec3): string {
+function directionInWords(vector: Vec3): string {
   const [main, second, third] = vector
     .map((value, axis) => ({ size: Math.abs(value), word: AXIS_WORDS[axis][value > 0 ? 1 : 0] }))
     .sort((a, b) => b.size - a.size);

@@ -5,14 +5,14 @@ import type { Direction } from './posture';
 
 export const DOWN: Vec3 = [0, -1, 0];
 
-const WORDS: Record<string, Vec3 | undefined> = {
-  up: [0, 1, 0],
-  down: DOWN,
-  forward: [0, 0, 1],
-  back: [0, 0, -1],
-  left: [1, 0, 0],
-  right: [-1, 0, 0],
-};
+const WORDS = new Map<string, Vec3>([
+  ['up', [0, 1, 0]],
+  ['down', DOWN],
+  ['forward', [0, 0, 1]],
+  ['back', [0, 0, -1]],
+  ['left', [1, 0, 0]],
+  ['right', [-1, 0, 0]],
+]);
 
 /** The part of `vector` that is square to the unit vector `axis`. */
 export const across = (vector: Vec3, axis: Vec3): Vec3 =>
@@ -23,7 +23,7 @@ export function vectorOf(direction: Direction, side: Side | null = null): Vec3 {
     throw new Error(`The direction "${direction}" ${why}.`);
   };
   const wordVector = (word: string): Vec3 => {
-    if (word !== 'out' && word !== 'in') return WORDS[word] ?? refuse(`has no word "${word}"`);
+    if (word !== 'out' && word !== 'in') return WORDS.get(word) ?? refuse(`has no word "${word}"`);
     if (!side) return refuse(`uses "${word}", which only a limb can`);
     return [word === 'out' ? signOf(side) : -signOf(side), 0, 0];
   };

@@ -1,11 +1,11 @@
 import { SIDES, type LimbBone, type Side } from '../figure/bones';
 import { LIMB_SLOTS } from '../figure/posing';
-import { degrees, distance, dot, normalise, subtract, type Vec3 } from '../vector';
+import { degrees, distance, dot, mix, normalise, subtract, type Vec3 } from '../vector';
 import type { Body, Figure } from './body';
-import { reachOf, touchGoals } from './contact';
+import { approachGoal, reachOf, touchGoals } from './contact';
 import { DOWN, across, vectorOf } from './direction';
 import { angleGoal, lengthGoal, turnBetween, type Goal } from './goal';
-import { forEachSide, landmarkOf, splitSide, type Landmark } from './landmark';
+import { eachOf, forEachSide, landmarkOf, splitSide, type Landmark } from './landmark';
 import type { Fact, Hinge, Segment, Spot } from './posture';
 
 const LIMB_SEGMENTS: Record<string, [from: LimbBone, to: LimbBone]> = {
@@ -24,6 +24,7 @@ function directionOf({ skeleton }: Body, segment: string, side: Side | null): Ve
   if (segment === 'shoulder line') return line(right.upperArm.origin, left.upperArm.origin);
   if (!side) return line(trunk.pelvis.origin, trunk.neck.origin);
   if (segment === 'foot') return skeleton[side].foot.z;
+  if (!(segment in LIMB_SEGMENTS)) throw new Error(`There is no segment called "${segment}".`);
   const [from, to] = LIMB_SEGMENTS[segment];
   return line(skeleton[side][from].origin, skeleton[side][to].origin);
 }
@@ -52,15 +53,16 @@ function stackGoal(upper: Landmark, lower: Landmark): Goal {
   return lengthGoal(`the ${upper.name} is over the ${lower.name}`, misses, 3);
 }
 
-function lineGoal(first: Landmark, middle: Landmark, last: Landmark): Goal {
+/** A spot with no side counts as the middle of its pair, so that wide shoulders do not matter. */
+function lineGoal(figure: Figure, spots: Spot[]): Goal {
+  const groups = spots.map((spot) => eachOf([spot]).map((each) => landmarkOf(figure, each)));
   const misses = (body: Body): Vec3 => {
-    const start = first.point(body);
-    return across(
-      subtract(middle.point(body), start),
-      normalise(subtract(last.point(body), start))
+    const [first, middle, last] = groups.map(([one, other = one]) =>
+      mix(one.point(body), other.point(body), 0.5)
     );
+    return across(subtract(middle, first), normalise(subtract(last, first)));
   };
-  return lengthGoal(`the ${first.name}, ${middle.name} and ${last.name} are in line`, misses, 4);
+  return lengthGoal(`the ${spots[0]}, ${spots[1]} and ${spots[2]} are in line`, misses, 3);
 }
 
 export function factGoals(figure: Figure, fact: Fact): Goal[] {
@@ -69,8 +71,14 @@ export function factGoals(figure: Figure, fact: Fact): Goal[] {
 
   if ('bend' in fact) return bendGoals(fact.bend, fact.degrees);
   if ('stack' in fact) return about([fact.stack, fact.over], stackGoal);
-  if ('inLine' in fact) return about(fact.inLine, lineGoal);
-  if ('touch' in fact) return about([fact.touch, fact.to], touchGoals);
+  if ('inLine' in fact) return [lineGoal(figure, fact.inLine)];
+  if ('touch' in fact) {
+    const { from } = fact;
+    return about([fact.touch, fact.to], (a, b) => [
+      ...touchGoals(a, b),
+      ...(from ? [approachGoal(a, b, vectorOf(from, splitSide(a.name)[0]), from)] : []),
+    ]);
+  }
   if ('together' in fact)
     return about([`left ${fact.together}`, `right ${fact.together}`], touchGoals);
   if ('apart' in fact) {
@@ -101,6 +109,7 @@ export function factGoals(figure: Figure, fact: Fact): Goal[] {
       angleGoal(`the ${label} is level`, (body) => [degrees(directionOf(body, bare, side)[1])])
     );
   }
+  if (!fact.aim) throw new Error(`${JSON.stringify(fact)} is not a fact.`);
   return forSidesOf(fact.aim, (label, bare, side) => {
     const along = vectorOf(fact.along, side);
     return angleGoal(`the ${label} points ${fact.along}`, (body) =>

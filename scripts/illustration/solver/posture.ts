@@ -40,6 +40,10 @@ export interface ArmSketch {
   palm?: Direction;
   fingers?: Direction;
   hand?: HandShapeName;
+  /** Lifts the shoulder toward the ear, or lowers it if negative. */
+  shrug?: number;
+  /** Draws the shoulder forward, or back if negative. */
+  reach?: number;
 }
 
 export interface LegSketch {
@@ -60,7 +64,7 @@ export type Fact =
   | { stack: Spot; over: Spot }
   | { aim: Segment; along: Direction }
   | { level: Segment }
-  | { touch: Spot; to: Spot }
+  | { touch: Spot; to: Spot; from?: Direction }
   | { together: PairedSpot }
   | { apart: PairedSpot; cm: number }
   | { place: Spot; cm: number; toward: Direction; of: Spot }

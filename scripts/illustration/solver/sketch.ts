@@ -144,6 +144,7 @@ export function sketchOf(posture: Posture): Sketch {
     }
     if (leg.point !== undefined)
       [angles[at.anklePoint], stiffness[at.anklePoint]] = [leg.point, 0.1];
+    [angles[at.shrug], angles[at.shoulderReach]] = [arm.shrug ?? 0, arm.reach ?? 0];
     aimLimb(sketch, 'shoulder', side, arm, armWishes(arm, side));
     aimLimb(sketch, 'hip', side, leg, legWishes(leg, side));
   }

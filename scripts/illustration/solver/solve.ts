@@ -9,7 +9,7 @@ import { clearanceOf } from './clearance';
 import { DOWN } from './direction';
 import { factGoals } from './facts';
 import { extentOf } from './gap';
-import type { Goal } from './goal';
+import { sizeOfMiss, type Goal } from './goal';
 import { minimise, type Residuals } from './leastSquares';
 import { armOf } from './limbSketch';
 import type { Posture } from './posture';
@@ -27,12 +27,21 @@ export interface SolvedPosture {
   demandsOn: (body: Body) => Goal[];
 }
 
+interface Stage {
+  firmness: number;
+  steps: number;
+  /** Lets flesh pass through flesh, the mat and props. */
+  ghostly?: boolean;
+}
+
 /** The demands tighten by stages, so that the body leaves the sketch by the shortest way. */
-const STAGES = [
+const STAGES: Stage[] = [
   { firmness: 0.08, steps: 14 },
   { firmness: 0.3, steps: 18 },
   { firmness: 1, steps: 40 },
 ];
+/** A second try, for a limb that the sketch leaves on the wrong side of another. */
+const UNTANGLING: Stage[] = [{ firmness: 0.3, steps: 20, ghostly: true }, ...STAGES];
 
 function isSymmetric({ camera: _camera, props = [], ...rest }: Posture): boolean {
   const words = JSON.stringify([rest, props.filter(({ prop }) => prop !== 'strap')]);
@@ -90,8 +99,8 @@ export function solvePosture(posture: Posture, appearance: Appearance): SolvedPo
   const demandsOn = (body: Body): Goal[] => [...demands, ...overlapsIn(body)];
 
   const { start, bodyAt } = unknownsOf(figure, sketch, isSymmetric(posture));
-  const residualsNear = (around: Float64Array, firmness: number): Residuals => {
-    const goals = [...wishes, ...demandsOn(bodyAt(around))];
+  const residualsNear = (around: Float64Array, { firmness, ghostly }: Stage): Residuals => {
+    const goals = [...wishes, ...(ghostly ? demands : demandsOn(bodyAt(around)))];
     return (values) => {
       const body = bodyAt(values);
       const residuals: number[] = [];
@@ -102,12 +111,20 @@ export function solvePosture(posture: Posture, appearance: Appearance): SolvedPo
       return residuals;
     };
   };
-  const solution = STAGES.reduce<Float64Array>(
-    (values, { firmness, steps }) =>
-      minimise(values, (around) => residualsNear(around, firmness), steps),
-    start
-  );
+  const attempt = (stages: Stage[]): { body: Body; excess: number } => {
+    const solution = stages.reduce<Float64Array>(
+      (values, stage) => minimise(values, (around) => residualsNear(around, stage), stage.steps),
+      start
+    );
+    const body = bodyAt(solution);
+    const excesses = demandsOn(body).map(
+      (goal) => sizeOfMiss(goal, body) / (goal.tolerance ?? Infinity) - 1
+    );
+    return { body, excess: excesses.reduce((sum, each) => sum + Math.max(0, each), 0) };
+  };
 
-  const body = bodyAt(solution);
+  const first = attempt(STAGES);
+  const second = first.excess > 0 ? attempt(UNTANGLING) : first;
+  const { body } = second.excess < first.excess ? second : first;
   return { posture, appearance, figure, body, props: support.place(body), demandsOn };
 }

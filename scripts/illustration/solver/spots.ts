@@ -78,7 +78,7 @@ export const PAIRED_SPOTS = {
   'outer foot': skin('foot', [1, -5, 6], OUTER),
   'front of thigh': skin('thigh', [0, -24, 0], FRONT, 15),
   'back of thigh': skin('thigh', [0, -24, 0], BACK, 15),
-  'inner thigh': skin('thigh', [0, -21, 0], INNER, 15),
+  'inner thigh': skin('thigh', [0, -16, 0], INNER, 15),
   'outer thigh': skin('thigh', [0, -24, 0], OUTER, 15),
   'top of knee': skin('thigh', [0, -38, 0], FRONT, 6),
   'outer knee': skin('thigh', [0, -39, 0], OUTER, 6),

@@ -24,6 +24,9 @@ export interface Support {
 
 type Sketch<Kind> = Extract<PropSketch, { prop: Kind }>;
 
+/** How far a body sinks into a soft prop. */
+export const SQUASH = { blanket: 0.5, bolster: 3.5 };
+
 /** A sitter's weight is this far in front of the middle of the seat. */
 const SITTING_FORWARD = 6;
 
@@ -64,7 +67,7 @@ function blocks(
 function padding(figure: Figure, sketch: Sketch<'blanket' | 'bolster'>): Support {
   const { prop: kind, layers = 1 } = sketch;
   const thickness = (kind === 'blanket' ? BLANKET_SIZE : BOLSTER_SIZE)[1];
-  const rests = resting(figure, sketch.under, level(kind, thickness * layers));
+  const rests = resting(figure, sketch.under, level(kind, thickness * layers - SQUASH[kind]));
   const place = (body: Body): Prop[] => {
     const [x, , z] = floorUnder(rests.bearing, body, sketch.shift);
     const turn = sketch.across ? 90 : 0;

@@ -54,5 +54,12 @@ export default {
       advice: 'Take your feet wider and stay for only a few breaths, or put your hands on a chair.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -78, tilt: 10 },
+    pelvis: { up: 'forward 45 down', front: 'down 45 back' },
+    arms: { upper: 'forward 42 down 3 out', fingers: 'forward' },
+    legs: { upper: 'down 36 back', toes: 'forward' },
+    mat: ['palm', 'sole'],
+    facts: [{ inLine: ['wrist', 'shoulder', 'hip'] }],
+  },
 } satisfies PoseSource;

@@ -60,5 +60,13 @@ export default {
       advice: 'Keep your knees down and the hold short, and never hold your breath.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -74, tilt: 10 },
+    pelvis: { up: 'forward 17 up', front: 'down' },
+    head: { gaze: 'down 22 forward' },
+    arms: { upper: 'down', reach: -4, fingers: 'forward' },
+    legs: { upper: 'back 17 down', toes: 'down' },
+    mat: ['palm', 'ball of foot'],
+    facts: [{ stack: 'shoulder', over: 'wrist' }, { inLine: ['shoulder', 'hip', 'ankle'] }],
+  },
 } satisfies PoseSource;

@@ -43,5 +43,22 @@ export default {
     balance: 'Keep one hand on a wall, and leave the toes of your lifted foot on the mat.',
     pregnancy: 'Keep one hand on a wall, and leave the toes of your lifted foot on the mat.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -8, tilt: 6 },
+    arms: {
+      upper: 'down 25 out 15 forward',
+      lower: 'in 35 forward 12 up',
+      palm: 'in',
+      fingers: 'up',
+    },
+    leftLeg: { upper: 'down 4 in', toes: 'forward' },
+    rightLeg: { upper: 'down 55 out 20 forward', lower: 'in 15 up', sole: 'in', toes: 'down' },
+    mat: ['left sole'],
+    facts: [
+      { touch: 'right sole', to: 'left inner thigh' },
+      { together: 'palm' },
+      { aim: 'trunk', along: 'up' },
+      { level: 'shoulder line' },
+    ],
+  },
 } satisfies PoseSource;

@@ -41,5 +41,17 @@ export default {
     wrist: 'Rest on your fists or forearms, or round your back while sitting on a chair.',
     osteoporosis: 'Tilt only your pelvis, and keep your upper back nearly flat.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -80, tilt: 8 },
+    pelvis: { up: 'forward 48 up', front: 'down' },
+    spine: { bend: 72 },
+    head: { bend: 42 },
+    arms: { upper: 'down', fingers: 'forward' },
+    legs: { upper: 'down', lower: 'back' },
+    mat: ['palm', 'shin'],
+    facts: [
+      { stack: 'shoulder', over: 'wrist' },
+      { stack: 'hip', over: 'knee' },
+    ],
+  },
 } satisfies PoseSource;

@@ -61,5 +61,14 @@ export default {
       advice: 'Take your knees wide to make room for your belly, and rest your chest on a bolster.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -76, tilt: 12 },
+    pelvis: { up: 'forward 22 up', front: 'down' },
+    spine: { bend: 42 },
+    head: { bend: 5 },
+    arms: { upper: 'forward 22 down 8 out', lower: 'forward 5 down', fingers: 'forward' },
+    legs: { upper: 'forward 22 down 18 out', lower: 'back 18 in' },
+    mat: ['shin', 'forehead', 'palm'],
+    facts: [{ touch: 'heel', to: 'hips' }],
+  },
 } satisfies PoseSource;

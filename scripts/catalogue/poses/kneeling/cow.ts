@@ -45,5 +45,17 @@ export default {
       advice: 'Keep your lower back nearly flat, and lift only your chest.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -80, tilt: 8 },
+    pelvis: { up: 'forward 22 down', front: 'down' },
+    spine: { bend: -54 },
+    head: { gaze: 'forward 10 down' },
+    arms: { upper: 'down', fingers: 'forward' },
+    legs: { upper: 'down', lower: 'back' },
+    mat: ['palm', 'shin'],
+    facts: [
+      { stack: 'shoulder', over: 'wrist' },
+      { stack: 'hip', over: 'knee' },
+    ],
+  },
 } satisfies PoseSource;

@@ -51,5 +51,15 @@ export default {
     pregnancy:
       'Set your front foot a little out to the side, and keep your hands on blocks or a chair.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -62, tilt: 8 },
+    pelvis: { up: 'up 12 forward', front: 'forward' },
+    spine: { bend: -19 },
+    head: { gaze: 'forward 8 up' },
+    arms: { upper: 'up 3 out', palm: 'in' },
+    rightLeg: { upper: 'forward 10 up', lower: 'down', toes: 'forward' },
+    leftLeg: { upper: 'down 38 back', lower: 'back' },
+    mat: ['right sole', 'left shin'],
+    facts: [{ stack: 'right knee', over: 'right ankle' }],
+  },
 } satisfies PoseSource;

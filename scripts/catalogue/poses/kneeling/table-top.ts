@@ -37,5 +37,16 @@ export default {
     knee: 'Kneel on a folded blanket, or stand and put your hands on the seat of a chair.',
     wrist: 'Make fists and rest on your knuckles, or put your forearms on blocks.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -72, tilt: 10 },
+    pelvis: { up: 'forward 8 up', front: 'down' },
+    head: { gaze: 'down 8 forward' },
+    arms: { upper: 'down', fingers: 'forward' },
+    legs: { upper: 'down', lower: 'back' },
+    mat: ['palm', 'shin'],
+    facts: [
+      { stack: 'shoulder', over: 'wrist' },
+      { stack: 'hip', over: 'knee' },
+    ],
+  },
 } satisfies PoseSource;

@@ -50,5 +50,14 @@ export default {
       advice: 'Move your feet further from your hips, so that your knees bend less.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -80, tilt: 12 },
+    pelvis: { up: 'back 22 down', front: 'up' },
+    spine: { bend: -20 },
+    head: { bend: 42, gaze: 'up' },
+    arms: { upper: 'forward 7 out 4 down', fingers: 'forward' },
+    legs: { upper: 'forward 12 up', lower: 'down', toes: 'forward' },
+    mat: ['sole', 'shoulders', 'back of head', 'palm'],
+    facts: [{ stack: 'knee', over: 'ankle' }],
+  },
 } satisfies PoseSource;

@@ -53,5 +53,11 @@ export default {
       advice: 'Put a bolster under your knees, or bend them and keep your feet flat on the mat.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -66, tilt: 32 },
+    pelvis: { up: 'back', front: 'up' },
+    arms: { upper: 'forward 20 out 10 down', lower: 'forward 24 out 2 down', hand: 'relaxed' },
+    legs: { upper: 'forward 7 out 4 down', kneecap: 'up 28 out', point: 25 },
+    mat: ['sacrum', 'upper back', 'back of head', 'heel', 'back of hand'],
+  },
 } satisfies PoseSource;

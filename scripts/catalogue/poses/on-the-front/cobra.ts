@@ -49,5 +49,20 @@ export default {
       advice: 'Lift only as high as your back muscles take you, without pushing with your hands.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -72, tilt: 10 },
+    pelvis: { up: 'forward 12 up', front: 'down' },
+    spine: { bend: -48 },
+    head: { gaze: 'forward' },
+    arms: {
+      shrug: -6,
+      reach: -10,
+      upper: 'down 45 back 5 out',
+      lower: 'down 35 forward',
+      fingers: 'forward',
+    },
+    legs: { upper: 'back 4 down', toes: 'back' },
+    mat: ['front of pelvis', 'top of foot', 'palm'],
+    facts: [{ place: 'wrist', cm: 2, toward: 'back', of: 'shoulder' }],
+  },
 } satisfies PoseSource;

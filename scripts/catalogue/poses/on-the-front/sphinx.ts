@@ -39,5 +39,14 @@ export default {
       'Slide your elbows forward until the arch is comfortable, and come down if your back pinches.',
     shoulder: 'Rest your chest on a bolster, so that your arms carry less weight.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -68, tilt: 10 },
+    pelvis: { up: 'forward 10 up', front: 'down' },
+    spine: { bend: -42 },
+    head: { gaze: 'forward' },
+    arms: { upper: 'down', lower: 'forward', fingers: 'forward' },
+    legs: { upper: 'back 4 down', toes: 'back' },
+    mat: ['front of pelvis', 'top of foot', 'elbow', 'palm'],
+    facts: [{ stack: 'shoulder', over: 'elbow' }],
+  },
 } satisfies PoseSource;

@@ -44,5 +44,24 @@ export default {
         'Prop both thighs, and leave this pose out if you have pain at the front of your pelvis.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -18, tilt: 16 },
+    pelvis: { up: 'up 14 forward', front: 'forward' },
+    spine: { bend: -5 },
+    head: { gaze: 'forward' },
+    arms: {
+      upper: 'down 25 forward',
+      lower: 'down 35 forward 15 in',
+      hand: 'grip',
+      palm: 'in 40 down',
+    },
+    legs: {
+      upper: 'out 32 forward 10 up',
+      lower: 'in 8 forward 14 down',
+      sole: 'in',
+      toes: 'forward',
+    },
+    mat: ['seat', 'outer foot'],
+    facts: [{ together: 'sole' }, { touch: 'palm', to: 'foot' }],
+  },
 } satisfies PoseSource;

@@ -40,5 +40,20 @@ export default {
     knee: 'Sit higher with a cushion under each knee, or sit on a chair with your feet flat.',
     hip: 'Sit on a chair with your feet flat and your legs uncrossed.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -16, tilt: 14 },
+    arms: {
+      upper: 'down 14 forward 10 out',
+      lower: 'forward 35 down 20 out',
+      palm: 'down',
+      hand: 'relaxed',
+    },
+    rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
+    leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
+    mat: ['seat', 'foot'],
+    facts: [
+      { touch: 'palm', to: 'knee', from: 'up 15 back' },
+      { aim: 'trunk', along: 'up' },
+    ],
+  },
 } satisfies PoseSource;

@@ -48,5 +48,20 @@ export default {
     osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
     pregnancy: 'Take your legs apart to make room for your belly, and stay nearly upright.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -76, tilt: 10 },
+    pelvis: { up: 'up 47 forward', front: 'forward' },
+    spine: { bend: 32 },
+    head: { bend: 4 },
+    arms: {
+      upper: 'forward 42 down 16 out',
+      lower: 'forward 8 in',
+      palm: 'in',
+      fingers: 'forward',
+      hand: 'grip',
+    },
+    legs: { upper: 'forward 3 down 2 in', toes: 'up' },
+    mat: ['seat', 'heel'],
+    facts: [{ touch: 'palm', to: 'outer foot' }],
+  },
 } satisfies PoseSource;

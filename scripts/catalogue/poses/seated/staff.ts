@@ -44,5 +44,11 @@ export default {
         'Sit on a folded blanket and bend your knees, so that your lower back does not round.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -58, tilt: 10 },
+    arms: { upper: 'down 15 out 7 back', fingers: 'forward', shrug: -3 },
+    legs: { upper: 'forward 3 down 2 in', toes: 'up' },
+    mat: ['seat', 'heel', 'palm'],
+    facts: [{ aim: 'trunk', along: 'up' }],
+  },
 } satisfies PoseSource;

@@ -41,5 +41,13 @@ export default {
     knee: 'Lean your back on a wall and slide down only a little, keeping your knees above your ankles.',
     shoulder: 'Keep your palms together in front of your chest.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -58, tilt: 6 },
+    pelvis: { up: 'up 40 forward', front: 'forward' },
+    spine: { bend: -12 },
+    head: { gaze: 'forward 12 down' },
+    arms: { upper: 'up 26 forward 3 out', palm: 'in' },
+    legs: { upper: 'down 58 forward', lower: 'down 27 back', toes: 'forward' },
+    mat: ['sole'],
+  },
 } satisfies PoseSource;

@@ -60,5 +60,14 @@ export default {
         'Tip forward from standing with bent knees and a straight back, and rest your hands on a chair.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -78, tilt: 8 },
+    pelvis: { up: 'forward', front: 'down' },
+    spine: { bend: 2 },
+    head: { gaze: 'down 12 forward' },
+    arms: { upper: 'down 38 back', fingers: 'down' },
+    legs: { upper: 'down 14 forward', lower: 'down', toes: 'forward' },
+    mat: ['sole'],
+    facts: [{ touch: 'palm', to: 'front of shin' }],
+  },
 } satisfies PoseSource;

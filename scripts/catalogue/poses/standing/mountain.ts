@@ -37,5 +37,10 @@ export default {
   defaultHoldSec: 30,
   suggestedMaxHoldSec: 180,
   mechanics: [],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -25, tilt: 6 },
+    arms: { upper: 'down 9 out', palm: 'in 35 forward' },
+    legs: { upper: 'down', toes: 'forward' },
+    mat: ['sole'],
+  },
 } satisfies PoseSource;

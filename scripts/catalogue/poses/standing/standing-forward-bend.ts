@@ -52,5 +52,20 @@ export default {
       advice: 'Keep your hands on a sturdy chair, and pause halfway as you come up.',
     },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -76, tilt: 8 },
+    pelvis: { up: 'forward 33 down', front: 'down 33 back' },
+    spine: { bend: 44 },
+    head: { bend: 10 },
+    arms: {
+      upper: 'down 32 back 10 out',
+      lower: 'down 20 forward',
+      palm: 'back 30 down',
+      fingers: 'down 40 forward',
+      hand: 'relaxed',
+    },
+    legs: { upper: 'down 7 forward', lower: 'down 8 back', toes: 'forward' },
+    mat: ['sole', 'fingertips'],
+    facts: [{ apart: 'wrist', cm: 42 }],
+  },
 } satisfies PoseSource;

@@ -55,5 +55,19 @@ export default {
     },
     { condition: 'hip', level: 'modify', advice: 'Take a shorter stance and tip only halfway.' },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -6, tilt: 10 },
+    pelvis: { up: 'up 58 right 4 forward', front: 'forward 15 down' },
+    spine: { side: -17, twist: 18 },
+    head: { gaze: 'forward 30 up' },
+    rightArm: { upper: 'down 6 forward', palm: 'back', fingers: 'down' },
+    leftArm: { upper: 'up', palm: 'forward' },
+    rightLeg: { upper: 'down 39 right', kneecap: 'right 39 up', toes: 'right' },
+    leftLeg: { upper: 'down 28 left', toes: 'forward 12 right' },
+    mat: ['sole'],
+    facts: [
+      { touch: 'right palm', to: 'right shin', from: 'forward 20 right' },
+      { aim: 'left arm', along: 'up' },
+    ],
+  },
 } satisfies PoseSource;

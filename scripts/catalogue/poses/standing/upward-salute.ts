@@ -40,5 +40,12 @@ export default {
     shoulder:
       'Lift your arms forwards in a wide V, and stop below the height at which your shoulder pinches.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -28, tilt: 6 },
+    spine: { bend: -5 },
+    head: { gaze: 'forward 10 up' },
+    arms: { upper: 'up 4 out 4 forward', palm: 'in' },
+    legs: { upper: 'down', toes: 'forward' },
+    mat: ['sole'],
+  },
 } satisfies PoseSource;

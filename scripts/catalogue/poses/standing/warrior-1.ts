@@ -46,5 +46,15 @@ export default {
     pregnancy:
       'Keep your feet at least hip-width apart from side to side, and hold the back of a sturdy chair.',
   },
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -60, tilt: 8 },
+    pelvis: { up: 'up 15 forward', front: 'forward 14 left' },
+    spine: { bend: -20, twist: -14 },
+    head: { gaze: 'forward 8 up' },
+    arms: { upper: 'up 3 out', palm: 'in' },
+    rightLeg: { upper: 'forward 24 down', lower: 'down', toes: 'forward' },
+    leftLeg: { upper: 'down 44 back', toes: 'forward 45 left' },
+    mat: ['sole'],
+    facts: [{ stack: 'right knee', over: 'right ankle' }],
+  },
 } satisfies PoseSource;

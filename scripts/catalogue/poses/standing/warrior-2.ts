@@ -50,5 +50,19 @@ export default {
     },
     { condition: 'shoulder', level: 'modify', advice: 'Keep your hands on your hips.' },
   ],
-  posture: { camera: { turn: 30, tilt: 10 } },
+  posture: {
+    camera: { turn: -6, tilt: 10 },
+    pelvis: { up: 'up 5 forward', front: 'forward 14 right' },
+    spine: { bend: -5, twist: 14 },
+    head: { gaze: 'right' },
+    arms: { upper: 'out', palm: 'down' },
+    rightLeg: { upper: 'right 12 down', lower: 'down', toes: 'right' },
+    leftLeg: { upper: 'down 51 left', toes: 'forward 12 right' },
+    mat: ['sole'],
+    facts: [
+      { stack: 'right knee', over: 'right ankle' },
+      { level: 'arm' },
+      { aim: 'trunk', along: 'up' },
+    ],
+  },
 } satisfies PoseSource;
