@@ -1,11 +1,18 @@
-import { useNavigation } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
-import { Platform } from 'react-native';
+import { useState } from 'react';
+
+import { usePlanBrowserExits } from './usePlanBrowserExits';
 
 interface LeaveQuestion {
   leave: () => void;
   stay: () => void;
+}
+
+// After a reload the editor has no screen under it.
+function tryToLeave(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/plans');
 }
 
 /** Holds back any way of leaving the screen, and returns the two answers while one is due. */
@@ -13,14 +20,7 @@ export function usePlanLeaveGuard(hasUnsavedChanges: boolean): LeaveQuestion | n
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   usePreventRemove(hasUnsavedChanges, ({ data }) => setHeldBack(data.action));
-
-  // Closing or reloading a browser tab is outside navigation; the browser asks for us.
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !hasUnsavedChanges) return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [hasUnsavedChanges]);
+  usePlanBrowserExits(hasUnsavedChanges, tryToLeave);
 
   if (!heldBack) return null;
   return {

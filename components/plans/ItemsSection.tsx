@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/Section';
 import type { Anchors } from '@/hooks/usePlanAnchors';
 import type { FormItem, ItemActions } from '@/hooks/usePlanForm';
 import { MAX_ITEMS } from '@/rules/plans/limits';
-import { space } from '@/theme';
+import { space, TOUCH_TARGET } from '@/theme';
 
 import { ItemPicker } from './ItemPicker';
 import { ItemRow } from './ItemRow';
@@ -62,6 +62,7 @@ export const ItemsSection = memo(function ItemsSection({
             overDrag="vertical"
             activeItemScale={1.02}
             dragActivationDelay={0}
+            dragActivationFailOffset={TOUCH_TARGET}
             itemEntering={null}
             itemExiting={null}
             scrollableRef={scrollRef}

@@ -48,7 +48,7 @@ export function PlanListScreen(): ReactElement {
             <EmptyState
               icon="calendar-outline"
               title="No plans yet"
-              sentence="Pick a few poses and the days to practise them. Five minutes is a good start."
+              sentence="Pick a few poses and the days to practise them."
             >
               <Button title="Create" icon="add" onPress={startNew} />
             </EmptyState>

@@ -8,8 +8,11 @@ import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { WEEKDAYS } from '@/rules/days';
 import { shortWeekdayName, weekdayName } from '@/rules/schedule/labels';
-import { radius, TOUCH_TARGET } from '@/theme';
+import { radius, space, TOUCH_TARGET } from '@/theme';
 import type { Weekday } from '@/types/plan';
+
+// The widest gap that keeps seven slots on one line of a 360-point phone.
+const GAP = 3;
 
 interface WeekdayPickerProps {
   value: Weekday[];
@@ -19,7 +22,9 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
-  const flexBasis = TOUCH_TARGET * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const weekWidth = WEEKDAYS.length * (TOUCH_TARGET * Math.max(fontScale, 1) + GAP) - GAP;
+  const slotSize = weekWidth <= width - 2 * space.lg ? styles.sevenToALine : styles.fourToALine;
   const toggle = (toggled: Weekday): void =>
     onChange(WEEKDAYS.filter((weekday) => value.includes(weekday) !== (weekday === toggled)));
 
@@ -35,12 +40,7 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
               label={weekdayName(weekday)}
               aria-checked={chosen}
               onPress={() => toggle(weekday)}
-              style={[
-                styles.slot,
-                { flexBasis },
-                !!error && styles.invalid,
-                chosen && styles.chosen,
-              ]}
+              style={[styles.slot, slotSize, !!error && styles.invalid, chosen && styles.chosen]}
             >
               <AppText variant="label" color={chosen ? 'onFill' : 'second'}>
                 {shortWeekdayName(weekday)}
@@ -54,10 +54,10 @@ export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): R
 }
 
 const useStyles = themedStyles((colors) => ({
-  // The widest gap that keeps seven slots on one line of a 360-point phone.
-  slots: { gap: 3 },
+  slots: { gap: GAP },
+  sevenToALine: { flex: 1 },
+  fourToALine: { width: '24%' },
   slot: {
-    flexGrow: 1,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',
