@@ -18,7 +18,12 @@ const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  moduleNameMapper: { ...shared.moduleNameMapper, ...gestureHandlerSource },
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    ...gestureHandlerSource,
+    // The preset picks the ES module build, which it does not transform.
+    '^uuid$': require.resolve('uuid'),
+  },
   testEnvironment: '<rootDir>/tests/setup/environment.js',
   setupFiles: ['<rootDir>/tests/setup/nativeModules.ts'],
   setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/tests/setup/freshPhone.ts'],

@@ -1,1 +1,1 @@
-export { DeferredPlanList as default } from '@/components/plans/deferredScreens';
+export { PlanListScreen as default } from '@/components/plans/PlanListScreen';

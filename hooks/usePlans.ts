@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useToast } from '@/contexts/ToastContext';
-import { MAX_PLANS } from '@/rules/plans/limits';
+import { MAX_PLANS, TOO_MANY_PLANS } from '@/rules/plans/limits';
 import { formatShortDay } from '@/rules/schedule/labels';
 import { completedCount } from '@/rules/schedule/sessions';
 import { addPoseToPlan, deletePlan, setPlanActive } from '@/stores/plans';
@@ -51,10 +51,7 @@ export function usePlanActions(): PlanActions {
 
   return {
     startNew(firstPose) {
-      if (!hasRoom) {
-        const text = `You can have at most ${MAX_PLANS} plans. Delete one to make room.`;
-        return showToast({ text, tone: 'error' });
-      }
+      if (!hasRoom) return showToast({ text: TOO_MANY_PLANS, tone: 'error' });
       const params = { id: 'new', ...(firstPose && { poseId: firstPose.id }) };
       router.navigate({ pathname: '/plan/[id]', params });
     },

@@ -1,4 +1,5 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
 
 import { withItemAdded, withoutPlan, withPlanActive, withPlanSaved } from '@/rules/plans/changes';
 import type { PlanDraft } from '@/types/plan';
@@ -7,7 +8,8 @@ import { changeUserData } from './userData';
 
 /** An editor takes its id once, on opening, so that a double tap on Save makes one plan. */
 export function newPlanId(): string {
-  return randomUUID();
+  // Browsers withhold `randomUUID` from a plain-http address, such as the preview on a LAN.
+  return v4({ random: getRandomValues(new Uint8Array(16)) });
 }
 
 /** Creates or edits a plan. Rejects with a `FriendlyError` when it breaks a rule or a limit. */

@@ -111,15 +111,13 @@ function expectRingsToMatchCalendar() {
 test('after anything the user does, what would ring is what the calendar wants', async () => {
   // Each start is shortly before a clock change in one of the zones.
   const start = fc.constantFrom('2027-03-08', '2027-03-30', '2027-08-30', '2027-10-31');
-  const crowd = fc
-    .array(planFields, { minLength: 16, maxLength: 20 })
-    .map((drafts) =>
-      drafts.map((draft, index) => ({
-        ...draft,
-        weekdays: EVERY_DAY,
-        reminderTime: `07:${10 + index}`,
-      }))
-    );
+  const crowd = fc.array(planFields, { minLength: 16, maxLength: 20 }).map((drafts) =>
+    drafts.map((draft, index) => ({
+      ...draft,
+      weekdays: EVERY_DAY,
+      reminderTime: `07:${10 + index}`,
+    }))
+  );
   const plans = fc.oneof(crowd, fc.array(planFields, { minLength: 1, maxLength: 20, size: 'max' }));
   await fc.assert(
     fc.asyncProperty(

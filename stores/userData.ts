@@ -43,7 +43,8 @@ function publish(snapshot: Snapshot, newNotice: string | null = null): void {
 async function refresh(reusable: Snapshot | null): Promise<Snapshot> {
   const found = await readSnapshot(reusable).catch((error: unknown) => {
     if (error instanceof NewerDataError) useUserData.setState({ status: 'newer' });
-    else if (!known) useUserData.setState({ status: 'unreadable' });
+    else if (useUserData.getState().status === 'loading')
+      useUserData.setState({ status: 'unreadable' });
     throw error;
   });
   // Data that cannot be repaired yet is still shown; `commit` insists on the repair.

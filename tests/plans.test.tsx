@@ -144,3 +144,14 @@ describe('Add to plan', () => {
     expect(router.canGoBack()).toBe(false);
   });
 });
+
+test('a reminder that the system refuses is reported, and Retry sets it', async () => {
+  fakeNotifications.state.failsToSchedule = true;
+  await openWithPlans('/plans', {});
+  expect(screen.getByText('Some reminders could not be set')).toBeOnTheScreen();
+
+  fakeNotifications.state.failsToSchedule = false;
+  await press('Retry');
+  expect(fakeNotifications.pending()).toHaveLength(3);
+  expect(screen.queryByText('Some reminders could not be set')).toBeNull();
+});

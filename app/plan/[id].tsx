@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { DeferredPlanEditor } from '@/components/plans/deferredScreens';
+import { PlanEditorScreen } from '@/components/plans/PlanEditorScreen';
 
 export default function PlanRoute(): ReactElement {
   const { id, poseId } = useLocalSearchParams<{ id: string; poseId?: string }>();
-  return <DeferredPlanEditor id={id} poseId={poseId} />;
+  return <PlanEditorScreen id={id} poseId={poseId} />;
 }

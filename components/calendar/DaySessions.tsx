@@ -1,15 +1,16 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import type { CalendarView } from '@/hooks/useCalendar';
+import { usePlanActions } from '@/hooks/usePlans';
 import { formatDay } from '@/rules/schedule/labels';
 
 import { SessionRow } from './SessionRow';
 
 export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElement {
   const { day, today, sessions } = calendar;
+  const { startNew } = usePlanActions();
   return (
     <>
       <AppText role="heading" aria-level={2} variant="subheading">
@@ -21,7 +22,7 @@ export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElem
       {sessions.length === 0 && (
         <>
           <AppText color="second">No sessions. Create a plan to schedule practice.</AppText>
-          <Button icon="add" title="Create a plan" onPress={() => router.navigate('/plan/new')} />
+          <Button icon="add" title="Create a plan" onPress={() => startNew()} />
         </>
       )}
     </>

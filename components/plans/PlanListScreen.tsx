@@ -35,7 +35,7 @@ export function PlanListScreen(): ReactElement {
         }
       >
         <ScrollBody contentContainerStyle={bodyStyles.list}>
-          {plans.some((plan) => plan.active && plan.reminderOn) && <ReminderNotice onlyIfDenied />}
+          {plans.some((plan) => plan.active && plan.reminderOn) && <ReminderNotice onlyProblems />}
           {plans.map((plan) => (
             <PlanRow
               key={plan.id}

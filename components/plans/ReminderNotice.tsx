@@ -10,12 +10,12 @@ const NOTES = {
 };
 
 interface ReminderNoticeProps {
-  onlyIfDenied?: boolean;
+  onlyProblems?: boolean;
 }
 
 /** Says why a reminder would not ring, and shows nothing when it would. */
-export function ReminderNotice({ onlyIfDenied }: ReminderNoticeProps): ReactElement | null {
-  const { reason, openSystemSettings } = usePlanReminderBlock();
+export function ReminderNotice({ onlyProblems }: ReminderNoticeProps): ReactElement | null {
+  const { reason, openSystemSettings, retry } = usePlanReminderBlock();
   if (reason === 'denied') {
     return (
       <Banner
@@ -27,6 +27,15 @@ export function ReminderNotice({ onlyIfDenied }: ReminderNoticeProps): ReactElem
       />
     );
   }
-  if (reason === null || onlyIfDenied) return null;
+  if (reason === 'failed') {
+    return (
+      <Banner
+        tone="error"
+        text="Some reminders could not be set"
+        action={{ label: 'Retry', onPress: retry }}
+      />
+    );
+  }
+  if (reason === null || onlyProblems) return null;
   return <IconLine icon="information-circle-outline" text={NOTES[reason]} />;
 }

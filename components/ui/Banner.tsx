@@ -65,6 +65,7 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     minHeight: TOUCH_TARGET,
+    alignContent: 'center',
     rowGap: 0,
     paddingHorizontal: space.md,
     borderWidth: 1,

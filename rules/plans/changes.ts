@@ -5,7 +5,7 @@ import type { History, UserData } from '@/types/userData';
 import { FriendlyError } from '@/utils/errors';
 
 import { draftOf } from './draft';
-import { MAX_PLANS } from './limits';
+import { MAX_PLANS, TOO_MANY_PLANS } from './limits';
 import { validatePlan } from './validate';
 
 /** The one way in for a plan's contents: it creates the plan with this id, or edits it. */
@@ -15,10 +15,7 @@ export function withPlanSaved(data: UserData, id: string, draft: PlanDraft, now:
 
   const existing = data.plans.find((plan) => plan.id === id);
   if (!existing && data.plans.length >= MAX_PLANS) {
-    throw new FriendlyError(
-      'Plan not saved',
-      `You can have at most ${MAX_PLANS} plans. Delete one to make room.`
-    );
+    throw new FriendlyError('Plan not saved', TOO_MANY_PLANS);
   }
   const plan: Plan = {
     id,

@@ -25,7 +25,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('expo-crypto', () => ({
-  randomUUID: () => jest.requireActual('node:crypto').randomUUID(),
+  getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
 
 jest.mock('expo-haptics', () => ({
