@@ -20,8 +20,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Palm forward, shoulder soft.',
   benefits: [
-    'Practises holding the arm up while the shoulder stays relaxed',
-    'In tradition, the open palm offers protection and says there is nothing to fear',
+    'Practises holding the arm up while the shoulder stays relaxed.',
+    'In tradition, the open palm offers protection and says there is nothing to fear.',
   ],
   mistakes: ['Thrusting the hand out as if stopping traffic.', 'Bending the fingers backward.'],
   easier: { text: 'Hold the hand lower, with your elbow on a cushion or the arm of a chair.' },

@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Middle fingertip to thumb tip, with space inside the ring.',
   benefits: [
-    'Practises a light, exact touch with the longest finger',
-    'In tradition, the middle finger stands for space, and under the name Shuni the same shape stands for patience',
+    'Practises a light, exact touch with the longest finger.',
+    'In tradition, the middle finger stands for space, and under the name Shuni the same shape stands for patience.',
   ],
   mistakes: [
     'Trapping the finger under the thumb, which is Shunya Mudra.',
@@ -34,7 +34,7 @@ const mudra: MudraSource = {
     right: { ...RAISED, pose: { ...OPEN, middle: ARCHED }, straight: ['index', 'ring', 'little'] },
     contacts: [['right thumb tip', 'right middle tip']],
     marks: [['right thumb tip', 'right middle tip']],
-    camera: { turn: 58, tilt: 0 },
+    camera: { turn: -45, tilt: 0 },
   },
 };
 

@@ -19,9 +19,9 @@ const mudra: MudraSource = {
   ],
   cue: 'Palms together, shoulders down.',
   benefits: [
-    'Gently stretches the wrists and fingers',
-    'Helps you feel whether both arms are working evenly',
-    'In tradition, it is a greeting and a sign of respect that opens and closes a practice',
+    'Gently stretches the wrists and fingers.',
+    'Helps you feel whether both arms are working evenly.',
+    'In tradition, it is a greeting and a sign of respect that opens and closes a practice.',
   ],
   mistakes: [
     'Lifting the shoulders along with the hands.',

@@ -17,10 +17,10 @@ const mudra: MudraSource = {
     'Reach your index and little fingers long, and follow each breath out to its very end.',
     'To finish, open your hands and wiggle your fingers.',
   ],
-  cue: 'Two middle fingers to the thumb, outer fingers long.',
+  cue: 'Middle and ring fingers to the thumb, outer fingers long.',
   benefits: [
-    'Trains the index and little fingers to stay straight while their neighbours bend',
-    'In tradition, it stands for apana, the downward current, and for letting go',
+    'Trains the index and little fingers to stay straight while their neighbours bend.',
+    'In tradition, it stands for apana, the downward current, and for letting go.',
   ],
   mistakes: [
     'Folding the two fingers flat into the palm. Keep them arched.',

@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Index tucked, two tips to the thumb, little finger long.',
   benefits: [
-    'Builds finger coordination by holding three shapes in one hand',
-    'In tradition, it joins the Air and Downward Breath gestures and is linked with the heart as the seat of feeling',
+    'Builds finger coordination by holding three shapes in one hand.',
+    'In tradition, it joins the Air and Downward Breath gestures and is linked with the heart as the seat of feeling.',
   ],
   mistakes: [
     'Joining the fingertips first, which leaves no room to tuck the index finger.',

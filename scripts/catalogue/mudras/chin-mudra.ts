@@ -19,9 +19,9 @@ const mudra: MudraSource = {
   ],
   cue: 'Palms up, thumb and index finger just touching.',
   benefits: [
-    'Gives wandering attention one small thing to return to',
-    'Turns the arms outward, which helps the chest stay open as you sit',
-    'In tradition, the ring joins the single self with the whole, and the upturned palm receives',
+    'Gives wandering attention one small thing to return to.',
+    'Turns the arms outward, which helps the chest stay open as you sit.',
+    'In tradition, the ring joins the single self with the whole, and the upturned palm receives.',
   ],
   mistakes: [
     'Pinching until the nails turn pale. Touch as if holding a petal.',
@@ -36,9 +36,9 @@ const mudra: MudraSource = {
   suggestedMinutes: 10,
   gesture: {
     right: {
-      fingers: [0, 0.45, 1],
+      fingers: [0, 0.5, 1],
       palm: [0, 1, 0],
-      wrist: { bend: -8 },
+      wrist: { bend: -5 },
       pose: {
         ...OPEN,
         index: [4, 42, 56, 36],
@@ -50,7 +50,7 @@ const mudra: MudraSource = {
     },
     contacts: [['right thumb tip', 'right index tip']],
     marks: [['right thumb tip', 'right index tip']],
-    camera: { turn: -80, tilt: 24 },
+    camera: { turn: -80, tilt: 0 },
   },
 };
 

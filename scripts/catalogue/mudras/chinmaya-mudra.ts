@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Keep the ring round and the three fingers tucked.',
   benefits: [
-    'Trains the index finger to move apart from the others',
-    'In tradition, it stands for full awareness and goes with breathing into the middle ribs',
+    'Trains the index finger to move apart from the others.',
+    'In tradition, it stands for full awareness and goes with breathing into the middle ribs.',
   ],
   mistakes: [
     'Digging the nails into the palm.',

@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Five pairs of fingertips, palms apart.',
   benefits: [
-    'Practises even, light pressure through all ten fingers',
-    'In tradition, it is named for the goddess of the brow centre and is used to gather the mind',
+    'Practises even, light pressure through all ten fingers.',
+    'In tradition, it is named for the goddess of the brow centre and is used to gather the mind.',
   ],
   mistakes: ['Pushing until the fingers bow backward.', 'Letting the palms close.'],
   easier: { text: 'Rest your forearms on a table or your thighs, and spread your fingers less.' },

@@ -19,9 +19,9 @@ const mudra: MudraSource = {
   ],
   cue: 'Palms down, a light ring, heavy elbows.',
   benefits: [
-    'Gives restless hands a settled place during meditation',
-    'Shows you when attention drifts, because the ring slips open',
-    'In tradition, it stands for wisdom and for turning inward',
+    'Gives restless hands a settled place during meditation.',
+    'Shows you when attention drifts, because the ring slips open.',
+    'In tradition, it stands for wisdom and for turning inward.',
   ],
   mistakes: [
     'Gripping the knees with the three free fingers.',
@@ -49,7 +49,7 @@ const mudra: MudraSource = {
     },
     contacts: [['right thumb tip', 'right index tip']],
     marks: [['right thumb tip', 'right index tip']],
-    camera: { turn: 75, tilt: -8 },
+    camera: { turn: 72, tilt: 14 },
   },
 };
 

@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Three tips together, two fingers tucked.',
   benefits: [
-    'Practises the fine three-finger grip that holds a pen',
-    'In tradition, it is named for the god of wealth and is used when setting an intention',
+    'Practises the fine three-finger grip that holds a pen.',
+    'In tradition, it is named for the god of wealth and is used when setting an intention.',
   ],
   mistakes: ['Leaving the last two fingers sticking out.', 'Squeezing the three tips flat.'],
   easier: { text: 'Join the three tips, and let the other two fingers hang loosely.' },
@@ -39,7 +39,7 @@ const mudra: MudraSource = {
       ['right little tip', 'right palm'],
     ],
     marks: [['right thumb tip', 'right index tip', 'right middle tip']],
-    camera: { turn: -42, tilt: 0 },
+    camera: { turn: -32, tilt: 0 },
   },
 };
 

@@ -18,8 +18,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Wrists, thumbs and little fingers together. Let the rest open.',
   benefits: [
-    'Stretches the palms and works the muscles that spread the fingers',
-    'In tradition, it shows the lotus, which rises clean out of muddy water',
+    'Stretches the palms and works the muscles that spread the fingers.',
+    'In tradition, it shows the lotus, which rises clean out of muddy water.',
   ],
   mistakes: ['Letting the heels of the hands come apart.', 'Stiffening the fingers into claws.'],
   easier: { text: 'Open the fingers only slightly, like a bud.', poseId: 'anjali-mudra' },
@@ -38,9 +38,9 @@ const mudra: MudraSource = {
     right: {
       pose: {
         thumb: [35, 30, 0, 5, 10],
-        index: [14, -4, 18, 12],
-        middle: [2, -10, 18, 12],
-        ring: [-12, 0, 20, 12],
+        index: [16, -2, 10, 6],
+        middle: [2, -14, 10, 6],
+        ring: [-12, 8, 10, 6],
         little: [-28, 18, 14, 8],
         cup: 16,
       },

@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Ring fingertip to thumb tip. Sit heavy.',
   benefits: [
-    'Trains the ring finger, the hardest one to move alone',
-    'In tradition, the ring finger stands for earth, and the gesture for steadiness',
+    'Trains the ring finger, the hardest one to move alone.',
+    'In tradition, the ring finger stands for earth, and the gesture for steadiness.',
   ],
   mistakes: [
     'Pressing the finger down into the palm, which is Surya Mudra.',

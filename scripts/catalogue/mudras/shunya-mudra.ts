@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Middle finger under the thumb. Listen.',
   benefits: [
-    'Trains the index and ring fingers to stay long while the finger between them folds',
-    'In tradition, it stands for emptiness and is used for inner listening',
+    'Trains the index and ring fingers to stay long while the finger between them folds.',
+    'In tradition, it stands for emptiness and is used for inner listening.',
   ],
   mistakes: [
     'Touching tip to tip, which is Akasha Mudra.',

@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Thumb over the folded ring finger.',
   benefits: [
-    'Moves the thumb well across the palm and gives the ring finger a deep bend',
-    'In tradition, the thumb stands for fire, and the gesture for the warmth of the sun',
+    'Moves the thumb well across the palm and gives the ring finger a deep bend.',
+    'In tradition, the thumb stands for fire, and the gesture for the warmth of the sun.',
   ],
   mistakes: [
     'Meeting tip to tip, which is Prithvi Mudra.',

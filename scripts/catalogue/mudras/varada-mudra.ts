@@ -19,8 +19,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Palm open, fingers flowing down.',
   benefits: [
-    'Gently opens the palm and the front of the wrist',
-    'In tradition, it stands for generosity, and is often paired with Abhaya Mudra in the other hand',
+    'Gently opens the palm and the front of the wrist.',
+    'In tradition, it stands for generosity, and is often paired with Abhaya Mudra in the other hand.',
   ],
   mistakes: [
     'Forcing the fingers down. Let their own weight take them.',

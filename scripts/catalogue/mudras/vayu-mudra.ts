@@ -14,13 +14,13 @@ const mudra: MudraSource = {
     'Sit comfortably with your hands on your knees, palms up.',
     'On each hand, fold your index finger until its tip reaches the fleshy base of your thumb.',
     'Lay your thumb over the folded finger and hold it there gently.',
-    'Lengthen the other three fingers, and feel the air pass in and out of your nose.',
+    'Lengthen the other three fingers, and feel the air pass through your nose as you breathe.',
     'To finish, lift your thumb and slowly straighten the finger.',
   ],
   cue: 'Thumb resting over the folded index finger.',
   benefits: [
-    'Takes the index finger through a deep, gentle bend',
-    'In tradition, the index finger stands for air, and folding it stands for stilling restlessness',
+    'Takes the index finger through a deep, gentle bend.',
+    'In tradition, the index finger stands for air, and folding it stands for stilling restlessness.',
   ],
   mistakes: [
     'Making a ring, tip to tip. Here the finger goes under the thumb.',

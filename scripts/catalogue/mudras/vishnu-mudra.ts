@@ -20,8 +20,8 @@ const mudra: MudraSource = {
   ],
   cue: 'Change sides after each breath in.',
   benefits: [
-    'Lets one hand close either nostril for alternate nostril breathing',
-    'In tradition, it is named for Vishnu the preserver and stands for balance',
+    'Lets one hand close either nostril for alternate nostril breathing.',
+    'In tradition, it is named for Vishnu the preserver and stands for balance.',
   ],
   mistakes: [
     'Pushing the nose to one side. A light touch closes it.',

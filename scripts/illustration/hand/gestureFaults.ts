@@ -1,28 +1,30 @@
 import type { Side } from '../figure/bones';
 import { add, dot, mix, pointToLocal } from '../vector';
 import { CUP_RANGE, DIGITS, type Finger, RANGES, type Range, WRIST_RANGES } from './anatomy';
-import type { Gesture } from './gesture';
+import type { Gesture, SpotPair } from './gesture';
 import type { PlacedHand, PlacedHands } from './placedHand';
 import { solveGesture } from './solveGesture';
-import { CLEARANCE, GIVE, apartPairs, gapAt, solidPairs } from './touch';
+import { CLEARANCE, apartPairs, gapAt, giveAt, solidPairs } from './touch';
 
 const TOUCHING_CM = 0.05;
-const DEEPEST_PRESS_CM = GIVE + 0.15;
+const PRESS_SLACK_CM = 0.15;
 const RANGE_SLACK_DEGREES = 0.5;
 const STRAIGHT_DEGREES = { knuckle: 30, beyond: 25 };
 
 function touchFaults(gesture: Gesture, hands: PlacedHands): string[] {
-  const checks = [
-    { pairs: gesture.contacts, low: -Infinity, high: TOUCHING_CM, fault: 'does not reach' },
-    { pairs: apartPairs(gesture), low: CLEARANCE, high: Infinity, fault: 'should not touch' },
-    { pairs: solidPairs(gesture), low: -DEEPEST_PRESS_CM, high: Infinity, fault: 'passes through' },
+  const check = (pair: SpotPair, fault: string, [low, high]: Range): string[] => {
+    const gap = gapAt(hands, pair);
+    return gap >= low && gap <= high ? [] : [`${pair.join(` ${fault} `)} (${gap.toFixed(2)} cm)`];
+  };
+  return [
+    ...gesture.contacts.flatMap((pair) => check(pair, 'does not reach', [-Infinity, TOUCHING_CM])),
+    ...apartPairs(gesture).flatMap((pair) =>
+      check(pair, 'should not touch', [CLEARANCE, Infinity])
+    ),
+    ...solidPairs(gesture).flatMap((pair) =>
+      check(pair, 'passes through', [-giveAt(gesture, pair) - PRESS_SLACK_CM, Infinity])
+    ),
   ];
-  return checks.flatMap(({ pairs, low, high, fault }) =>
-    pairs.flatMap((pair) => {
-      const gap = gapAt(hands, pair);
-      return gap >= low && gap <= high ? [] : `${pair.join(` ${fault} `)} (${gap.toFixed(2)} cm)`;
-    })
-  );
 }
 
 function rangeFaults({ side, pose, wrist }: PlacedHand): string[] {

@@ -80,8 +80,8 @@ export function handBody(pose: HandPose): HandBody {
       return capsule([BUILD[finger].root[0] * 0.48, 1.6, -0.15], from, 1.25, fromRadius + 0.06);
     }),
     heel: capsule([-0.95, 1.5, 0], [0.95, 1.5, 0], 1.5, 1.5),
-    edge: capsule([-1.75, 2.6, 0.15], pointToWorld(littleKnuckle, [0, -1.1, 0.15]), 1.4, 1),
-    ball: capsule([1.1, 3, 0.25], pointToWorld(thumbShaft.frame, [0, 3, 0.45]), 1.5, 1.15),
+    edge: capsule([-1.75, 2.6, 0.1], pointToWorld(littleKnuckle, [0, -1.1, 0.15]), 1.4, 1),
+    ball: capsule([1.1, 3, 0.1], pointToWorld(thumbShaft.frame, [0, 3, 0.4]), 1.45, 1.1),
     web: capsule([2.1, 6, -0.05], pointToWorld(thumbShaft.frame, [0, 4, 0.2]), 0.95, 0.75),
     mounts: capsule([2.1, 8.2, 0.2], pointToWorld(littleKnuckle, [0.6, 0.1, 0.1]), 0.85, 0.8),
   };

@@ -18,7 +18,7 @@ function evenly(fan: number, curl: [number, number, number], thumb: ThumbAngles)
 
 export const HAND_SHAPES = {
   /** Pressed on the mat. */
-  flat: evenly(0.7, [6, 0, -4], [48, 5, -10, 0, -5]),
+  flat: evenly(0.7, [7, 0, -4], [48, 2, -10, 0, -2]),
   together: evenly(0, [2, 2, 1], [27, 6, 0, 24, 4]),
   spread: evenly(1, [0, 2, 2], [54, 8, 0, 0, -10]),
   relaxed: {
@@ -29,7 +29,7 @@ export const HAND_SHAPES = {
     little: [-8, 18, 28, 14],
     cup: 5,
   },
-  fist: evenly(0.1, [85, 100, 55], [22, 42, 0, 42, 52]),
+  fist: { ...evenly(0.1, [85, 100, 55], [21, 56, 0, 36, 50]), index: [2, 80, 100, 56] },
   /** Around an ankle, a wrist or a foot. */
   grip: evenly(0.15, [35, 48, 28], [28, 52, 0, 12, 25]),
   hook: evenly(0, [15, 80, 55], [30, 10, 0, 20, 5]),
@@ -39,12 +39,12 @@ export const HAND_SHAPES = {
     index: [0, 30, 70, 45],
     middle: [0, 32, 74, 45],
   },
-  interlaced: evenly(0.5, [65, 62, 25], [20, 26, 0, 25, 20]),
+  interlaced: evenly(0.5, [65, 62, 25], [44, 14, 0, 14, 14]),
   cupped: { ...evenly(0, [22, 20, 10], [26, 18, 0, 22, 8]), cup: 10 },
   /** Tented on the fingertips. */
   fingertips: { ...evenly(0.8, [38, 24, 12], [42, 45, 0, 8, 10]), cup: 10 },
   chin: { ...evenly(0.4, [8, 8, 4], [22, 40, 0, 16, 28]), index: [2, 42, 58, 36] },
-  point: { ...evenly(0.1, [85, 100, 55], [14, 42, 0, 42, 45]), index: [0, 2, 2, 0] },
+  point: { ...evenly(0.1, [85, 100, 55], [17, 56, 0, 35, 46]), index: [0, 2, 2, 0] },
 } satisfies Record<string, HandPose>;
 
 export type HandShapeName = keyof typeof HAND_SHAPES;

@@ -4,7 +4,7 @@ import { clamp, moved, turned } from '../vector';
 import { CUP_RANGE, DIGITS, type HandPose, RANGES, type Range } from './anatomy';
 import type { Gesture, GestureHand } from './gesture';
 import { type PlacedHand, type PlacedHands, frameOf, mirrored, placeHand } from './placedHand';
-import { CLEARANCE, GIVE, apartPairs, gapAt, gapsAt, solidPairs } from './touch';
+import { CLEARANCE, GIVE, apartPairs, gapAt, gapsAt, giveAt, solidPairs } from './touch';
 
 /** One number that the solver may change, and what a unit away from its start costs. */
 interface Unknown {
@@ -72,7 +72,9 @@ export function solveGesture(gesture: Gesture): PlacedHands {
       const centimetres = [
         ...gesture.contacts.map((pair) => gapAt(hands, pair) + GIVE / 2),
         ...apart.map((pair) => Math.min(0, gapAt(hands, pair) - 2 * CLEARANCE)),
-        ...crowded.flatMap((pair) => gapsAt(hands, pair).map((gap) => Math.min(0, gap + GIVE))),
+        ...crowded.flatMap((pair) =>
+          gapsAt(hands, pair).map((gap) => Math.min(0, gap + giveAt(gesture, pair)))
+        ),
       ];
       return [
         ...centimetres.map((miss) => miss * COST.missedCm),

@@ -19,11 +19,11 @@ export const FOLDED: FingerAngles = [0, 62, 100, 35];
 export const CURLED: FingerAngles = [0, 75, 100, 50];
 
 export const THUMB_IN_FIST: HandPose = {
-  thumb: [8, 24, 10, 55, 50],
-  index: [2, 62, 85, 45],
+  thumb: [18, 20, 18, 64, 42],
+  index: [0, 62, 86, 42],
   middle: [0, 68, 88, 45],
-  ring: [0, 74, 90, 45],
-  little: [2, 78, 92, 45],
+  ring: [0, 72, 92, 45],
+  little: [0, 62, 86, 42],
   cup: 4,
 };
 
@@ -38,14 +38,14 @@ export const RAISED = {
 export const CLASP = {
   pose: {
     thumb: [22, 18, 0, 25, 25],
-    index: [16, 55, 62, 25],
-    middle: [4, 55, 66, 25],
-    ring: [-8, 55, 66, 25],
-    little: [-18, 65, 62, 30],
+    index: [18, 60, 66, 22],
+    middle: [6, 60, 68, 22],
+    ring: [-7, 60, 68, 22],
+    little: [-15, 60, 62, 30],
     cup: 0,
   },
-  right: { at: [-2, 0.75, 0], fingers: [-0.06, 0, 1], palm: [1, 0, 0], wrist: { bend: -28 } },
-  left: { at: [2, -0.75, 0], fingers: [0.06, 0, 1], palm: [-1, 0, 0], wrist: { bend: -28 } },
+  right: { at: [-1.6, 0.65, 0], fingers: [-0.05, 0, 1], palm: [1, 0, 0], wrist: { bend: -28 } },
+  left: { at: [1.6, -0.65, 0], fingers: [0.05, 0, 1], palm: [-1, 0, 0], wrist: { bend: -28 } },
   /** The last three fingers of each hand, which every clasp interlaces. */
   order: ['right middle', 'left middle', 'right ring', 'left ring', 'right little', 'left little'],
   contacts: [
@@ -54,8 +54,6 @@ export const CLASP = {
     ['left middle end', 'right palm'],
     ['right ring end', 'left palm'],
     ['left ring end', 'right palm'],
-    ['right little end', 'left palm'],
-    ['left little end', 'right palm'],
   ],
 } satisfies {
   pose: HandPose;

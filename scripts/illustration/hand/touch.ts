@@ -6,6 +6,8 @@ import { type PlacedHands, capsulesAt } from './placedHand';
 
 /** Centimetres that soft flesh gives where two parts press together. */
 export const GIVE = 0.25;
+/** Interlaced fingers squeeze each other from both sides. */
+const INTERLACED_GIVE = 0.5;
 /** Centimetres of daylight between parts that must not touch. */
 export const CLEARANCE = 0.3;
 
@@ -17,6 +19,11 @@ export function gapsAt(hands: PlacedHands, [first, second]: SpotPair): number[] 
 
 export const gapAt = (hands: PlacedHands, pair: SpotPair): number =>
   Math.min(...gapsAt(hands, pair));
+
+/** How deeply two parts may press into each other. */
+export function giveAt({ interlaced = [] }: Gesture, pair: SpotPair): number {
+  return pair.every((spot) => interlaced.some((name) => name === spot)) ? INTERLACED_GIVE : GIVE;
+}
 
 /** Every two parts that could pass through each other. */
 export function solidPairs(gesture: Gesture): SpotPair[] {

@@ -1,0 +1,39 @@
+import type { MudraSource } from '@/scripts/catalogue/source';
+import { POINTING_CLASP } from '@/scripts/illustration/hand/startingPoints';
+
+const mudra: MudraSource = {
+  id: 'ksepana-mudra',
+  nameEnglish: 'Letting Go Gesture',
+  nameSanskrit: 'Ksepana Mudra',
+  aliases: ['kshepana mudra', 'pouring out gesture'],
+  difficulty: 'beginner',
+  bodyAreas: ['hands'],
+  imageDescription:
+    'Two clasped hands with the index fingers straight, together and pointing down. The other fingers interlace and the thumbs cross.',
+  steps: [
+    'Sit or stand, and interlace your fingers in front of your belly.',
+    'Straighten both index fingers and press them flat together.',
+    'Cross one thumb over the other.',
+    'Lower your hands until your index fingers point at the floor.',
+    'Take long breaths out, as if pouring something away through your fingertips.',
+    'To finish, unclasp your hands and turn the palms up.',
+  ],
+  cue: 'Index fingers to the floor, long breaths out.',
+  benefits: [
+    'Lengthens the index fingers and lets the shoulders hang.',
+    'In tradition, it stands for pouring out what is no longer needed, and is held only briefly.',
+  ],
+  mistakes: [
+    'Bending the wrists sharply to point down. Lower the forearms too.',
+    'Squeezing the clasp.',
+  ],
+  easier: {
+    text: 'Rest your forearms on your thighs, and point forward and down between your knees.',
+  },
+  defaultHoldSec: 45,
+  suggestedMaxHoldSec: 180,
+  suggestedMinutes: 2,
+  gesture: { ...POINTING_CLASP, pitch: -95, camera: { turn: -125, tilt: -15 } },
+};
+
+export default mudra;
