@@ -53,7 +53,7 @@ const mudra: MudraSource = {
       ['right index tip', 'right ball'],
     ],
     marks: [['right thumb tip', 'right middle tip', 'right ring tip']],
-    camera: { turn: 68, tilt: 0 },
+    camera: { turn: 44, tilt: 5 },
   },
 };
 

@@ -38,12 +38,12 @@ const mudra: MudraSource = {
       ...RAISED,
       pose: {
         ...OPEN,
-        thumb: [0, 42, 0, 10, 10],
-        index: [0, 0, 3, 2],
-        middle: [1, 0, 3, 2],
-        ring: [0, 55, 55, 30],
-        little: [0, 45, 45, 25],
-        cup: 18,
+        thumb: [6, 44, 0, 10, 18],
+        index: [3, 0, 3, 2],
+        middle: [1, -4, 3, 2],
+        ring: [0, 44, 60, 40],
+        little: [0, 52, 36, 20],
+        cup: 12,
       },
       straight: ['index', 'middle'],
     },
@@ -52,7 +52,7 @@ const mudra: MudraSource = {
       ['right thumb tip', 'right little tip'],
     ],
     marks: [['right thumb tip', 'right ring tip', 'right little tip']],
-    camera: { turn: -48, tilt: -8 },
+    camera: { turn: -42, tilt: 10 },
   },
 };
 

@@ -59,13 +59,13 @@ export function capsulesAt(hands: PlacedHands, spot: Spot): Capsule[] {
   const [side, part, detail] = spot.split(' ') as [Side, Digit | PalmSpot, string?];
   const hand = hands[side];
   if (!hand) throw new Error(`"${spot}" names a hand that the gesture does not have`);
-  if (part === 'palm') return hand.palm;
+  // The thumb's first bone lies inside the palm.
+  if (part === 'palm') return [...hand.palm, hand.digits.thumb[0]];
   if (part === 'heel' || part === 'ball') return [placed(hand.frame, hand.body[part])];
   const bones = hand.digits[part];
   if (detail === 'tip') {
     const { to, toRadius } = bones[2];
     return [capsule(to, to, toRadius, toRadius)];
   }
-  // The thumb's first bone lies inside the palm.
   return detail ? [bones[BONE_INDEX[detail]]] : bones.slice(part === 'thumb' ? 1 : 0);
 }
