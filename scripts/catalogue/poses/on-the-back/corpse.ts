@@ -24,8 +24,7 @@ export default {
     'Rest your arms a little away from your sides, palms up.',
     'Close your eyes, and let your jaw, shoulders and belly go soft.',
     'Let your breath come and go by itself. When your mind wanders, notice the next breath.',
-    'To come out, move your fingers and toes, bend your knees and roll onto your side.',
-    'Rest there for a breath, then push yourself slowly up to sitting.',
+    'To come out, move your fingers and toes, roll onto your side and sit up slowly.',
   ],
   cue: 'There is nothing to do. Let the floor hold you.',
   benefits: [
@@ -38,7 +37,17 @@ export default {
     'Getting up in a hurry.',
   ],
   easier: {
-    text: 'Put a bolster or rolled blanket under your knees, and a thin cushion under your head.',
+    text: 'Put a bolster or rolled blanket under your knees, so that your lower back can settle.',
+    imageDescription:
+      'A person lies on their back with a bolster under their knees, heels on the mat and palms up.',
+    posture: {
+      camera: { turn: -72, tilt: 24 },
+      pelvis: { up: 'back', front: 'up' },
+      arms: { upper: 'forward 20 out 10 down', lower: 'forward 24 out 2 down', hand: 'relaxed' },
+      legs: { upper: 'forward 20 up 6 out', lower: 'forward 24 down 6 out', point: 25 },
+      mat: ['sacrum', 'upper back', 'back of head', 'heel', 'back of hand'],
+      props: [{ prop: 'bolster', under: ['knee'], across: true }],
+    },
   },
   startsFrom: null,
   counterPose: null,

@@ -1,0 +1,55 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'banana',
+  nameEnglish: 'Banana',
+  nameSanskrit: 'Bananasana',
+  aliases: [
+    'lying side bend',
+    'supine side stretch',
+    'reclining crescent moon',
+    'supine half moon',
+  ],
+  difficulty: 'beginner',
+  family: 'on-the-back',
+  bodyAreas: ['back', 'shoulders', 'hips'],
+  twoSided: true,
+  imageDescription:
+    'Seen from above, a person lies on their back in a long curve, with the legs and the raised arms both moved to the left.',
+  steps: [
+    'Lie on your back with your legs straight, and rest your arms on the floor overhead.',
+    'Keep your hips where they are, and walk both feet to the left.',
+    'Shift your head and shoulders to the left too, and bring your hands together.',
+    'Keep both buttocks on the mat, and breathe into your right ribs.',
+    'Bring your shoulders and feet back to the middle, and lower your arms.',
+  ],
+  cue: 'Keep your right hip down and breathe into that side.',
+  benefits: ['Stretches the side of the body, from the outer hip to the armpit.'],
+  mistakes: [
+    'Rolling one hip off the mat.',
+    'Staying on when the hands tingle. Lower your arms if they do.',
+  ],
+  easier: { text: 'Make a smaller curve, and rest your hands on your belly.' },
+  startsFrom: 'full-body-stretch',
+  counterPose: 'knees-to-chest',
+  defaultHoldSec: 45,
+  suggestedMaxHoldSec: 180,
+  mechanics: ['lying-on-back', 'side-bend', 'arms-overhead'],
+  advice: {
+    shoulder: 'Rest your hands on your belly, and curve only your trunk and legs.',
+    'lower-back': 'Make only a slight curve, and ease off if your back pinches.',
+    osteoporosis: 'Move only your feet, and keep the curve slight.',
+  },
+  posture: {
+    camera: { turn: -62, tilt: 62 },
+    pelvis: { up: 'back 4 left', front: 'up' },
+    spine: { side: 30 },
+    arms: { palm: 'up', hand: 'relaxed', shrug: 12 },
+    rightArm: { upper: 'back 42 left 4 down', lower: 'left 20 back' },
+    leftArm: { upper: 'back 40 left 4 down', lower: 'back 10 left' },
+    leftLeg: { upper: 'forward 16 left 4 down', point: 25 },
+    rightLeg: { upper: 'forward 22 left 4 down', point: 25 },
+    mat: ['sacrum', 'upper back', 'back of head', 'heel', 'back of hand'],
+    facts: [{ together: 'hand' }, { together: 'ankle' }],
+  },
+} satisfies PoseSource;

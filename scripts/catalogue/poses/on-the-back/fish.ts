@@ -1,0 +1,75 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'fish',
+  nameEnglish: 'Fish',
+  nameSanskrit: 'Matsyasana',
+  aliases: ['matsyasan', 'matsya asana', 'supported fish'],
+  difficulty: 'intermediate',
+  family: 'on-the-back',
+  bodyAreas: ['chest', 'neck', 'back'],
+  twoSided: false,
+  imageDescription:
+    'A person lies with legs straight and chest arched high on the forearms, the head tipped back and its crown touching the mat.',
+  steps: [
+    'Lie on your back with your legs together, and your palms down close beside your hips.',
+    'Breathe in, press into your forearms and lift your chest into an arch.',
+    'Tip your head back until it just touches the mat, with your weight still on your forearms.',
+    'Keep your legs firm and your head still, and breathe into your chest.',
+    'Press into your forearms, lift your head, tuck your chin and lie down.',
+  ],
+  cue: 'Lift your chest. Your forearms carry you, not your head.',
+  benefits: ['Stretches the chest and the front of the neck.', 'Strengthens the upper back.'],
+  mistakes: ['Resting weight on the head.', 'Dropping the head back without lifting the chest.'],
+  easier: {
+    text: 'Lie back along a bolster with your hips on the mat, so that it lifts your chest and supports your head.',
+    imageDescription:
+      'A person lies with legs straight and their upper back and head along a bolster, arms resting palms up.',
+    posture: {
+      camera: { turn: -76, tilt: 16 },
+      pelvis: { up: 'back 40 up', front: 'up' },
+      spine: { bend: -32 },
+      arms: { upper: 'forward 35 out 35 down', lower: 'forward 35 out 5 down', hand: 'relaxed' },
+      legs: { upper: 'forward 5 down 3 out', point: 25 },
+      mat: ['hips', 'heel', 'back of hand'],
+      props: [
+        {
+          prop: 'bolster',
+          under: ['upper back', 'back of head'],
+          shift: { cm: 2, toward: 'back' },
+        },
+      ],
+    },
+  },
+  startsFrom: 'corpse',
+  counterPose: 'knees-to-chest',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 45,
+  mechanics: [
+    'lying-on-back',
+    'weight-on-head-or-neck',
+    'gentle-backbend',
+    'weight-on-forearms',
+    'mild-inversion',
+  ],
+  advice: {
+    neck: 'Lie back along a bolster that supports your head, without tipping it back, instead.',
+  },
+  cautions: [
+    {
+      condition: 'high-blood-pressure',
+      level: 'avoid',
+      advice: 'Lie back along a bolster, with your head higher than your chest, instead.',
+    },
+  ],
+  posture: {
+    camera: { turn: -84, tilt: 10 },
+    range: 'advanced',
+    pelvis: { up: 'back 48 up', front: 'up' },
+    spine: { bend: -68 },
+    head: { bend: -60 },
+    arms: { upper: 'down 35 forward 4 out', lower: 'forward', fingers: 'forward' },
+    legs: { upper: 'forward 5 down 2 in', kneecap: 'up', point: 55 },
+    mat: ['hips', 'heel', 'elbow', 'palm', 'crown'],
+  },
+} satisfies PoseSource;
