@@ -1,0 +1,112 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'crow',
+  nameEnglish: 'Crow',
+  nameSanskrit: 'Kakasana',
+  aliases: ['kakasan', 'bakasana', 'crow pose', 'bent arm crow', 'frog stand'],
+  difficulty: 'intermediate',
+  family: 'arm-support',
+  bodyAreas: ['arms', 'hands', 'shoulders', 'core'],
+  twoSided: false,
+  imageDescription:
+    'A person balances on the hands with the elbows bent, the knees resting on the backs of the upper arms and the feet lifted together behind.',
+  steps: [
+    'Put a cushion on the floor in front of you. Squat, and plant your hands shoulder-width apart with your fingers spread.',
+    'Bend your elbows straight back, lift your hips and set your knees high on the backs of your upper arms.',
+    'Look a little ahead of your hands, and lean forward until your elbows are over your wrists.',
+    'Lift one foot and then the other, without jumping, and bring your big toes together.',
+    'Round your back, grip the mat with your fingertips and keep breathing.',
+    'Shift your weight back and lower your feet as you breathe out.',
+  ],
+  cue: 'Look ahead, round your back and grip with your fingertips.',
+  benefits: ['Strengthens the wrists, arms and belly.', 'Trains balance on the hands.'],
+  mistakes: [
+    'Looking back at the feet, which tips you forward.',
+    'Jumping the feet up.',
+    'Letting the elbows splay out.',
+  ],
+  easier: {
+    text: 'Perch with your toes on a low block, which lifts your hips. Set your knees on your arms and lean some weight into your hands, keeping your toes on the block.',
+    imageDescription:
+      'A person crouches with the toes on a low block, the hands flat on the mat and the knees against the backs of the bent arms.',
+    posture: {
+      camera: { turn: -74, tilt: 8 },
+      range: 'advanced',
+      pelvis: { up: 'forward 8 up', front: 'down' },
+      spine: { bend: 42 },
+      head: { gaze: 'down 30 forward' },
+      arms: { upper: 'down 45 back', lower: 'down 15 forward', fingers: 'forward' },
+      legs: {
+        upper: 'down 55 forward 20 out',
+        lower: 'back 25 down 20 in',
+        toes: 'down 20 forward',
+      },
+      mat: ['palm'],
+      facts: [
+        { touch: 'knee', to: 'back of arm' },
+        { apart: 'ankle', cm: 11 },
+        { apart: 'wrist', cm: 38 },
+      ],
+      props: [{ prop: 'block', under: 'ball of foot', height: 'low' }],
+    },
+  },
+  startsFrom: 'garland',
+  counterPose: 'childs-pose',
+  defaultHoldSec: 10,
+  suggestedMaxHoldSec: 30,
+  mechanics: [
+    'full-weight-on-hands',
+    'strong-abdominal-work',
+    'risk-of-fall',
+    'deep-hip-bend',
+    'knee-folded',
+    'gentle-rounding',
+  ],
+  advice: {
+    knee: 'Start with your hips high and your knees half bent, and leave your feet on the mat.',
+    'lower-back': 'Keep your feet on the mat, and round your back only as far as is comfortable.',
+  },
+  cautions: [
+    {
+      condition: 'high-blood-pressure',
+      level: 'avoid',
+      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
+    },
+    {
+      condition: 'heart',
+      level: 'avoid',
+      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
+    },
+    {
+      condition: 'glaucoma',
+      level: 'avoid',
+      advice: 'Choose a pose that keeps your head above your heart and needs no straining instead.',
+    },
+    {
+      condition: 'neck',
+      level: 'modify',
+      advice: 'Look at the mat close to your hands, and do not lift your chin.',
+    },
+  ],
+  posture: {
+    camera: { turn: -74, tilt: 8 },
+    range: 'advanced',
+    pelvis: { up: 'forward 3 up', front: 'down' },
+    spine: { bend: 42 },
+    head: { gaze: 'down 18 forward' },
+    arms: { upper: 'down 58 back', lower: 'down 8 back', fingers: 'forward' },
+    legs: { upper: 'down 45 forward 20 out', lower: 'back 22 up 20 in', point: 55 },
+    mat: ['palm'],
+    facts: [
+      { touch: 'knee', to: 'upper arm' },
+      { place: 'knee', cm: 12, toward: 'forward', of: 'elbow' },
+      { together: 'big toe' },
+      { lift: 'foot', cm: 28 },
+      { apart: 'wrist', cm: 38 },
+      { apart: 'elbow', cm: 40 },
+      { bend: 'elbow', degrees: 65 },
+      { bend: 'knee', degrees: 142 },
+    ],
+  },
+} satisfies PoseSource;
