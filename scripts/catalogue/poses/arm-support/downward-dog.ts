@@ -30,7 +30,21 @@ export default {
     'Shifting the shoulders forward over the wrists.',
   ],
   easier: {
-    text: 'Put your hands on the seat of a chair that stands against a wall, and walk back until your back is long.',
+    text: 'Put your hands on the seat of a chair that cannot slide. Walk back until your back is long, and keep your knees a little bent. A wall is easier still.',
+    poseId: 'wall-dog',
+    imageDescription:
+      'A person folds at the hips with hands on a chair seat, arms and back in one long line and knees a little bent.',
+    posture: {
+      camera: { turn: -82, tilt: 8 },
+      pelvis: { up: 'forward 18 down', front: 'down 18 back' },
+      arms: { upper: 'forward 22 down', fingers: 'forward' },
+      legs: { upper: 'down 2 back', lower: 'down 16 back', toes: 'forward' },
+      mat: ['sole'],
+      facts: [{ inLine: ['wrist', 'shoulder', 'hip'] }],
+      props: [
+        { prop: 'chair', facing: 'back', seat: ['palm'], shift: { cm: 8, toward: 'forward' } },
+      ],
+    },
   },
   startsFrom: 'table-top',
   counterPose: 'childs-pose',

@@ -30,7 +30,22 @@ export default {
     'Holding the breath.',
   ],
   easier: {
-    text: 'Lower your knees to the mat and keep a straight line from your head to your knees.',
+    text: 'Put your hands on the seat of a chair that cannot slide, and walk back until you make one line from head to heels. A wall is easier still.',
+    poseId: 'wall-plank',
+    imageDescription:
+      'A person leans on a chair seat with straight arms, their body in one sloping line from head to heels.',
+    posture: {
+      camera: { turn: -80, tilt: 8 },
+      pelvis: { up: 'forward 38 up', front: 'down 38 forward' },
+      head: { gaze: 'down 45 forward' },
+      arms: { upper: 'down 12 forward', fingers: 'forward' },
+      legs: { upper: 'back 38 down', toes: 'down 35 forward' },
+      mat: ['ball of foot'],
+      facts: [{ inLine: ['shoulder', 'hip', 'ankle'] }],
+      props: [
+        { prop: 'chair', facing: 'back', seat: ['palm'], shift: { cm: 8, toward: 'forward' } },
+      ],
+    },
   },
   startsFrom: 'table-top',
   counterPose: 'childs-pose',

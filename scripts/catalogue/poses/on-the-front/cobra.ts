@@ -4,7 +4,7 @@ export default {
   id: 'cobra',
   nameEnglish: 'Cobra',
   nameSanskrit: 'Bhujangasana',
-  aliases: ['snake pose', 'serpent pose', 'bhujangasan'],
+  aliases: ['serpent pose', 'bhujangasan'],
   difficulty: 'beginner',
   family: 'on-the-front',
   bodyAreas: ['back', 'chest'],
@@ -27,8 +27,22 @@ export default {
     'Throwing the head back.',
   ],
   easier: {
-    text: 'Lift your chest only a few centimetres, or rest on your forearms in Sphinx.',
+    text: 'Lay a bolster across the mat under your chest and let it take your weight, with your hands resting on the mat in front. Or rest on your forearms in Sphinx.',
     poseId: 'sphinx',
+    imageDescription:
+      'A person lies on their front with their chest resting on a bolster, head lifted and hands on the mat in front.',
+    posture: {
+      camera: { turn: -74, tilt: 12 },
+      pelvis: { up: 'forward 6 up', front: 'down' },
+      spine: { bend: -22 },
+      head: { gaze: 'forward 25 down' },
+      arms: { upper: 'down 50 forward 10 out', lower: 'forward', fingers: 'forward' },
+      legs: { upper: 'back 4 down', toes: 'back' },
+      mat: ['front of pelvis', 'top of foot', 'palm'],
+      props: [
+        { prop: 'bolster', under: ['chest'], across: true, shift: { cm: 1, toward: 'forward' } },
+      ],
+    },
   },
   startsFrom: null,
   counterPose: 'childs-pose',
