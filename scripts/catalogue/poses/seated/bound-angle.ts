@@ -25,7 +25,34 @@ export default {
   ],
   mistakes: ['Pressing or bouncing the knees down.', 'Rounding the back to reach the feet.'],
   easier: {
-    text: 'Sit on a folded blanket, move your feet further away and put a block or cushion under each thigh.',
+    text: 'Sit on a folded blanket, move your feet further away and put a block or cushion under each knee. Rest your hands on your legs.',
+    imageDescription:
+      'A person sits on a folded blanket with soles together, a block under each knee and hands resting on their legs.',
+    posture: {
+      camera: { turn: -14, tilt: 14 },
+      arms: {
+        upper: 'down 12 forward 8 out',
+        lower: 'forward 35 down 20 out',
+        palm: 'down',
+        hand: 'relaxed',
+      },
+      legs: {
+        upper: 'out 45 forward 8 up',
+        lower: 'in 35 forward 22 down',
+        sole: 'in',
+        toes: 'forward',
+      },
+      mat: ['outer foot'],
+      facts: [
+        { together: 'sole' },
+        { touch: 'palm', to: 'knee', from: 'up 30 back' },
+        { aim: 'trunk', along: 'up' },
+      ],
+      props: [
+        { prop: 'blanket', under: ['seat'], across: true, shift: { cm: 8, toward: 'back' } },
+        { prop: 'block', under: 'knee', height: 'medium' },
+      ],
+    },
   },
   startsFrom: 'staff',
   counterPose: 'staff',

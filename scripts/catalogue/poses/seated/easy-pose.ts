@@ -15,7 +15,7 @@ export default {
     'Cross your legs at the shins, with each foot under the opposite knee.',
     'Rest your hands on your knees and let your shoulders drop.',
     'Sit tall on your sitting bones, with your chin level.',
-    'Breathe slowly through your nose. In a long hold, change the cross of your legs halfway.',
+    'Breathe slowly through your nose. In a long hold, change the cross of your legs now and then.',
     'To come out, lift your knees with your hands and stretch your legs forward.',
   ],
   cue: 'Sit tall, soften your face and follow your breath.',
@@ -29,7 +29,27 @@ export default {
     'Pulling the feet in tight, or pushing the knees down.',
   ],
   easier: {
-    text: 'Sit on a bolster or firm cushion so that your hips are higher than your knees, with your back against a wall.',
+    text: 'Sit on a bolster or firm cushion, so that your hips are higher than your knees.',
+    imageDescription:
+      'A person sits upright on a bolster with shins crossed on the mat and hands resting on their thighs.',
+    posture: {
+      camera: { turn: -20, tilt: 12 },
+      arms: {
+        upper: 'down 6 forward 8 out',
+        lower: 'forward 42 down 15 out',
+        palm: 'down',
+        hand: 'relaxed',
+      },
+      rightLeg: { upper: 'forward 36 out 20 down', lower: 'in 2 back 8 down', point: 40 },
+      leftLeg: { upper: 'forward 36 out 20 down', lower: 'in 26 back 8 down', point: 40 },
+      mat: ['foot'],
+      facts: [
+        { place: 'knee', cm: 12, toward: 'down', of: 'hip' },
+        { touch: 'palm', to: 'thigh', from: 'up' },
+        { aim: 'trunk', along: 'up' },
+      ],
+      props: [{ prop: 'bolster', under: ['seat'], across: true, shift: { cm: 4, toward: 'back' } }],
+    },
   },
   startsFrom: 'staff',
   counterPose: 'staff',
@@ -43,8 +63,8 @@ export default {
   posture: {
     camera: { turn: -16, tilt: 14 },
     arms: {
-      upper: 'down 14 forward 10 out',
-      lower: 'forward 35 down 20 out',
+      upper: 'down 2 forward 10 out',
+      lower: 'forward 30 down 12 out',
       palm: 'down',
       hand: 'relaxed',
     },
@@ -52,7 +72,7 @@ export default {
     leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
     mat: ['seat', 'foot'],
     facts: [
-      { touch: 'palm', to: 'knee', from: 'up 15 back' },
+      { touch: 'palm', to: 'thigh', from: 'up' },
       { aim: 'trunk', along: 'up' },
     ],
   },

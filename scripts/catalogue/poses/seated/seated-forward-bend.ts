@@ -36,6 +36,29 @@ export default {
   ],
   easier: {
     text: 'Sit on a folded blanket, bend your knees a little and hold a strap looped round your feet.',
+    imageDescription:
+      'A person sits on a folded blanket with knees slightly bent and a long back, holding a strap looped round their feet.',
+    posture: {
+      camera: { turn: -68, tilt: 12 },
+      pelvis: { up: 'up 16 forward', front: 'forward' },
+      arms: { upper: 'down 30 forward', lower: 'forward 20 down', palm: 'in', hand: 'fist' },
+      legs: { upper: 'forward 6 up 2 in', lower: 'forward 18 down', toes: 'up' },
+      mat: ['heel'],
+      props: [
+        {
+          prop: 'strap',
+          through: [
+            'left palm',
+            'left outer foot',
+            'left sole',
+            'right sole',
+            'right outer foot',
+            'right palm',
+          ],
+        },
+        { prop: 'blanket', under: ['seat'], across: true, shift: { cm: 8, toward: 'back' } },
+      ],
+    },
   },
   startsFrom: 'staff',
   counterPose: 'bridge',
@@ -52,7 +75,7 @@ export default {
     camera: { turn: -76, tilt: 10 },
     pelvis: { up: 'up 47 forward', front: 'forward' },
     spine: { bend: 32 },
-    head: { bend: 4 },
+    head: { bend: 10 },
     arms: {
       upper: 'forward 42 down 16 out',
       lower: 'forward 8 in',

@@ -29,7 +29,23 @@ export default {
     'Pushing so hard that the heels lift or the shoulders hunch.',
   ],
   easier: {
-    text: 'Sit on a folded blanket with your back against a wall, and bend your knees a little.',
+    text: 'Sit on a folded blanket with your back against a wall, bend your knees a little and rest your hands on your thighs.',
+    imageDescription:
+      'A person sits on a folded blanket with their back against a wall, knees slightly bent and hands on their thighs.',
+    posture: {
+      camera: { turn: -62, tilt: 10 },
+      arms: { upper: 'down 8 out', lower: 'forward 20 down 8 in', palm: 'down' },
+      legs: { upper: 'forward 8 up', lower: 'forward 20 down', toes: 'up 15 forward' },
+      mat: ['heel'],
+      facts: [
+        { touch: 'palm', to: 'front of thigh' },
+        { aim: 'trunk', along: 'up' },
+      ],
+      props: [
+        { prop: 'blanket', under: ['seat'], across: true, shift: { cm: 11, toward: 'forward' } },
+        { prop: 'wall', at: 'back', touching: ['upper back'] },
+      ],
+    },
   },
   startsFrom: null,
   counterPose: null,
@@ -45,7 +61,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -58, tilt: 10 },
+    camera: { turn: -66, tilt: 10 },
     arms: { upper: 'down 15 out 7 back', fingers: 'forward', shrug: -3 },
     legs: { upper: 'forward 3 down 2 in', toes: 'up' },
     mat: ['seat', 'heel', 'palm'],

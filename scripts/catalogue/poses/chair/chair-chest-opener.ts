@@ -1,0 +1,50 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'chair-chest-opener',
+  nameEnglish: 'Chair Chest Opener',
+  nameSanskrit: 'Chair Baddha Hasta Tadasana',
+  aliases: [
+    'seated chest stretch',
+    'chair chest expansion',
+    'desk chest stretch',
+    'chair shoulder opener',
+  ],
+  difficulty: 'beginner',
+  family: 'chair',
+  bodyAreas: ['chest', 'shoulders'],
+  twoSided: false,
+  imageDescription:
+    'A person sits at the front of a chair with hands clasped behind their back, arms straight and chest lifted.',
+  steps: [
+    'Sit near the front edge of a sturdy chair, with your feet flat.',
+    'Tip forward a little from your hips, and interlace your fingers behind your back.',
+    'Roll your shoulders back, and reach your knuckles down and away from you.',
+    'Breathe in and lift your breastbone, keeping your chin level.',
+    'Breathe across the width of your chest.',
+    'Breathe out, unclasp your hands and sit upright.',
+  ],
+  cue: 'Shoulders back, chest wide, neck easy.',
+  benefits: [
+    'Stretches the chest and the fronts of the shoulders.',
+    'Works the muscles between the shoulder blades.',
+  ],
+  mistakes: ['Poking the chin forward.', 'Arching the lower back instead of moving the shoulders.'],
+  easier: { text: 'Leave your hands apart and hold the sides of the seat just behind your hips.' },
+  startsFrom: 'chair-mountain',
+  counterPose: 'chair-cat',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 45,
+  mechanics: ['arms-bound', 'gentle-backbend'],
+  posture: {
+    camera: { turn: -104, tilt: 8 },
+    pelvis: { up: 'up 22 forward', front: 'forward' },
+    spine: { bend: -22 },
+    head: { gaze: 'forward' },
+    arms: { upper: 'down 36 back 14 in', palm: 'in', hand: 'interlaced', reach: -20 },
+    legs: { upper: 'forward 9 down 3 out', lower: 'down', toes: 'forward' },
+    mat: ['sole'],
+    facts: [{ stack: 'knee', over: 'ankle' }, { together: 'palm' }],
+    props: [{ prop: 'chair', facing: 'forward', seat: ['seat'], shift: { cm: 7, toward: 'back' } }],
+  },
+} satisfies PoseSource;

@@ -1,0 +1,55 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'chair-cow',
+  nameEnglish: 'Chair Cow',
+  nameSanskrit: 'Chair Bitilasana',
+  aliases: ['seated cow', 'chair cat cow', 'seated cat cow', 'seated back arch'],
+  difficulty: 'beginner',
+  family: 'chair',
+  bodyAreas: ['back', 'chest'],
+  twoSided: false,
+  imageDescription:
+    'A person sits on a chair with hands on their thighs, back arched, chest lifted and face tipped up.',
+  steps: [
+    'Sit towards the front of a sturdy chair, with your feet flat and your hands on your thighs.',
+    'Breathe in and tip your pelvis forward, so that your lower back arches a little.',
+    'Draw your elbows and shoulders back, and lift your breastbone.',
+    'Look slightly up, keeping the back of your neck long, and breathe evenly.',
+    'Breathe out and return to sitting upright.',
+  ],
+  cue: 'Lift your chest and keep your neck long.',
+  benefits: [
+    'Stretches the chest and the front of the belly.',
+    'Arches the back gently with no weight on the knees or wrists.',
+  ],
+  mistakes: ['Throwing the head back.', 'Arching only the lower back while the chest stays sunk.'],
+  easier: { text: 'Lift only your breastbone, and keep looking straight ahead.' },
+  startsFrom: 'chair-mountain',
+  counterPose: 'chair-cat',
+  defaultHoldSec: 15,
+  suggestedMaxHoldSec: 45,
+  mechanics: ['gentle-backbend', 'neck-turned-or-tipped'],
+  posture: {
+    camera: { turn: -78, tilt: 6 },
+    pelvis: { up: 'up 28 forward', front: 'forward' },
+    spine: { bend: -56 },
+    head: { bend: -4 },
+    arms: {
+      upper: 'down 10 back 8 out',
+      lower: 'forward 40 down 8 in',
+      palm: 'down',
+      hand: 'relaxed',
+      reach: -12,
+    },
+    legs: { upper: 'forward 9 down 3 out', lower: 'down', toes: 'forward' },
+    mat: ['sole'],
+    facts: [
+      { touch: 'palm', to: 'thigh', from: 'up' },
+      { stack: 'knee', over: 'ankle' },
+      { aim: 'trunk', along: 'up 8 forward' },
+      { place: 'palm', cm: 22, toward: 'forward', of: 'hip' },
+    ],
+    props: [{ prop: 'chair', facing: 'forward', seat: ['seat'] }],
+  },
+} satisfies PoseSource;

@@ -1,0 +1,79 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'chair-eagle-arms',
+  nameEnglish: 'Chair Eagle Arms',
+  nameSanskrit: 'Chair Garudasana',
+  aliases: [
+    'seated eagle',
+    'eagle arms',
+    'garuda arms',
+    'desk shoulder stretch',
+    'upper back stretch',
+  ],
+  difficulty: 'beginner',
+  family: 'chair',
+  bodyAreas: ['shoulders', 'back', 'arms'],
+  twoSided: true,
+  imageDescription:
+    'A person sits on a chair with the right arm crossed under the left at the elbows, forearms upright and hands meeting in front of the face.',
+  steps: [
+    'Sit tall on a sturdy chair with your feet flat, and reach both arms forward.',
+    'Cross your right arm under your left, and bend your elbows so that your fingers point up.',
+    'Bring the backs of your hands together, or wind further until your palms meet.',
+    'Lift your elbows towards shoulder height, and let your shoulders drop.',
+    'Breathe into the space between your shoulder blades.',
+    'Breathe out, unwind your arms and lower them.',
+  ],
+  cue: 'Elbows up, shoulders down, and breathe into your back.',
+  benefits: ['Stretches the upper back and the backs of the shoulders.'],
+  mistakes: [
+    'Bending the wrists hard to make the palms meet.',
+    'Hunching the shoulders towards the ears.',
+  ],
+  easier: { text: 'Cross your arms and hold opposite shoulders, as if hugging yourself.' },
+  startsFrom: 'chair-mountain',
+  counterPose: 'chair-chest-opener',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 60,
+  mechanics: ['arms-bound'],
+  advice: {
+    shoulder:
+      'Hold opposite shoulders with your elbows low, and stop if the front of a shoulder pinches.',
+  },
+  cautions: [
+    {
+      condition: 'wrist',
+      level: 'modify',
+      advice: 'Keep your wrists straight, and leave your hands apart.',
+    },
+  ],
+  posture: {
+    camera: { turn: -28, tilt: 6 },
+    range: 'advanced',
+    leftArm: {
+      upper: 'forward 45 in 3 up',
+      lower: 'up 25 out',
+      fingers: 'up',
+      palm: 'out',
+      reach: 20,
+    },
+    rightArm: {
+      upper: 'forward 48 in 22 down',
+      lower: 'up 28 out 20 forward',
+      fingers: 'up',
+      palm: 'out',
+      reach: 20,
+    },
+    legs: { upper: 'forward 9 down 3 out', lower: 'down', toes: 'forward' },
+    mat: ['sole'],
+    facts: [
+      { stack: 'knee', over: 'ankle' },
+      { aim: 'trunk', along: 'up' },
+      { touch: 'left elbow', to: 'right elbow', from: 'up 45 right' },
+      { place: 'right elbow', cm: 7, toward: 'left', of: 'left elbow' },
+      { together: 'hand' },
+    ],
+    props: [{ prop: 'chair', facing: 'forward', seat: ['seat'] }],
+  },
+} satisfies PoseSource;

@@ -1,0 +1,73 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'chair-knee-lift',
+  nameEnglish: 'Chair Knee Lift',
+  nameSanskrit: 'Chair Pavanamuktasana',
+  aliases: ['chair knee hug', 'seated knee to chest', 'seated knee raise', 'chair pawanmuktasana'],
+  difficulty: 'beginner',
+  family: 'chair',
+  bodyAreas: ['hips', 'core'],
+  twoSided: true,
+  imageDescription:
+    'A person sits tall on a chair with the right knee lifted towards the chest and both hands holding the thigh from underneath.',
+  steps: [
+    'Sit towards the front of a sturdy chair, with your feet flat.',
+    'Breathe out and lift your right knee, keeping your left foot planted.',
+    'Hold behind your right thigh with both hands, and let the lower leg hang.',
+    'Draw the knee towards your chest as far as you can while sitting tall, and breathe evenly.',
+    'Let go and lower your right foot slowly to the floor.',
+  ],
+  cue: 'Bring the knee to you, and stay tall.',
+  benefits: [
+    'Stretches the buttock and the back of the hip.',
+    'Trains the trunk to stay upright while one leg lifts.',
+  ],
+  mistakes: ['Rounding down to meet the knee.', 'Pulling on the kneecap or the shin.'],
+  easier: { text: 'Hold the sides of the seat, and lift your foot only just off the floor.' },
+  startsFrom: 'chair-mountain',
+  counterPose: 'chair-mountain',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 45,
+  mechanics: ['deep-hip-bend'],
+  cautions: [
+    {
+      condition: 'pregnancy',
+      level: 'modify',
+      advice: 'Lift your knee only a little, and out to the side of your belly.',
+    },
+  ],
+  posture: {
+    camera: { turn: -72, tilt: 8 },
+    pelvis: { up: 'up 6 back', front: 'forward' },
+    spine: { bend: 6 },
+    head: { gaze: 'forward' },
+    leftLeg: { upper: 'forward 9 down', lower: 'down', toes: 'forward' },
+    rightLeg: { upper: 'forward 44 up', lower: 'down 12 forward', point: 25 },
+    rightArm: {
+      upper: 'down 5 back 20 out',
+      lower: 'forward 30 in 20 down',
+      palm: 'up 40 back',
+      fingers: 'in 20 forward',
+      hand: 'cupped',
+    },
+    leftArm: {
+      upper: 'down 18 forward',
+      lower: 'forward 45 in 15 down',
+      palm: 'up 40 back',
+      fingers: 'in 20 forward',
+      hand: 'cupped',
+    },
+    mat: ['left sole'],
+    facts: [
+      { stack: 'left knee', over: 'left ankle' },
+      { aim: 'trunk', along: 'up' },
+      { aim: 'right thigh', along: 'forward 44 up' },
+      { touch: 'right palm', to: 'right thigh', from: 'down 40 right 25 forward' },
+      { place: 'right palm', cm: 14, toward: 'down', of: 'right knee' },
+      { touch: 'left palm', to: 'right thigh', from: 'down 40 left 25 forward' },
+      { place: 'left palm', cm: 13, toward: 'down', of: 'right knee' },
+    ],
+    props: [{ prop: 'chair', facing: 'forward', seat: ['seat'] }],
+  },
+} satisfies PoseSource;
