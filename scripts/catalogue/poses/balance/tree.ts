@@ -31,6 +31,24 @@ export default {
   ],
   easier: {
     text: 'Keep your toes on the mat with your heel resting against your ankle, and put one hand on a wall.',
+    imageDescription:
+      'A person stands on the left leg with one hand on a wall, the right toes on the mat and the right heel against the left ankle.',
+    posture: {
+      camera: { turn: -16, tilt: 6 },
+      leftArm: { upper: 'down 35 out', lower: 'out 25 up', palm: 'out', fingers: 'up' },
+      rightArm: { upper: 'down 42 out 20 back', lower: 'down 45 in 25 forward', palm: 'in' },
+      leftLeg: { upper: 'down 2 in', toes: 'forward' },
+      rightLeg: { upper: 'down 28 out 14 forward', lower: 'down 32 in 14 back', point: 25 },
+      mat: ['left sole', 'right ball of foot'],
+      facts: [
+        { touch: 'right heel', to: 'left shin' },
+        { touch: 'right palm', to: 'right waist' },
+        { aim: 'trunk', along: 'up' },
+        { bend: 'right knee', degrees: 56 },
+        { aim: 'right thigh', along: 'down 25 out 17 forward' },
+      ],
+      props: [{ prop: 'wall', at: 'left', touching: ['left palm'] }],
+    },
   },
   startsFrom: 'mountain',
   counterPose: 'mountain',

@@ -30,7 +30,21 @@ export default {
     'Lifting the heels, or sticking the tailbone out until the lower back pinches.',
   ],
   easier: {
-    text: 'Bend your knees only a little and keep your hands on your thighs, or lean your back against a wall.',
+    text: 'Lean your back against a wall, rest your hands on your thighs and slide down only a little.',
+    imageDescription:
+      'A person leans their back against a wall with the knees a little bent above the ankles and the hands on the thighs.',
+    posture: {
+      camera: { turn: -66, tilt: 6 },
+      head: { gaze: 'forward' },
+      arms: { upper: 'down 8 forward 6 out', lower: 'down 35 forward 10 in', palm: 'back 40 down' },
+      legs: { upper: 'down 48 forward', lower: 'down', toes: 'forward' },
+      mat: ['sole'],
+      facts: [
+        { stack: 'knee', over: 'ankle' },
+        { touch: 'palm', to: 'thigh', from: 'forward 45 up' },
+      ],
+      props: [{ prop: 'wall', at: 'back', touching: ['sacrum', 'upper back'] }],
+    },
   },
   startsFrom: 'mountain',
   counterPose: 'standing-forward-bend',

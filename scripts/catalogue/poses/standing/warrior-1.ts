@@ -31,7 +31,27 @@ export default {
     'Arching the lower back to lift the arms.',
   ],
   easier: {
-    text: 'Take a shorter, wider step, bend your front knee less and keep your hands on your hips.',
+    text: 'Hold the back of a sturdy chair, take a shorter step and bend your front knee less.',
+    imageDescription:
+      'A person stands upright in a short lunge, right knee a little bent and left heel down, with both hands on the back of a chair.',
+    posture: {
+      camera: { turn: -76, tilt: 8 },
+      pelvis: { up: 'up 12 forward', front: 'forward 10 left' },
+      spine: { bend: -6, twist: -10 },
+      head: { gaze: 'forward' },
+      arms: {
+        upper: 'down 34 forward 4 in',
+        lower: 'down 52 forward 8 in',
+        palm: 'down',
+        fingers: 'forward',
+        hand: 'relaxed',
+      },
+      rightLeg: { upper: 'down 36 forward', lower: 'down', toes: 'forward' },
+      leftLeg: { upper: 'down 27 back', toes: 'forward 40 left' },
+      mat: ['sole'],
+      facts: [{ stack: 'right knee', over: 'right ankle' }],
+      props: [{ prop: 'chair', facing: 'forward', backrest: ['palm'] }],
+    },
   },
   startsFrom: 'mountain',
   counterPose: 'standing-forward-bend',

@@ -31,7 +31,27 @@ export default {
     'Letting the back arm droop.',
   ],
   easier: {
-    text: 'Bring your feet closer and bend your knee less, or sit with your front thigh across the seat of a chair.',
+    text: 'Sit with your front thigh across the seat of a sturdy chair, so that it takes the weight off your knee.',
+    imageDescription:
+      'A person sits on the front of a chair with the right knee bent, the left leg straight out to the side and the arms stretched out at shoulder height.',
+    posture: {
+      camera: { turn: -8, tilt: 10 },
+      pelvis: { up: 'up 5 forward', front: 'forward 20 right' },
+      spine: { bend: -5, twist: 20 },
+      head: { gaze: 'right' },
+      arms: { upper: 'out', palm: 'down' },
+      rightLeg: { upper: 'right 8 down 12 forward', lower: 'down', toes: 'right 12 forward' },
+      leftLeg: { upper: 'left 32 down 20 forward', toes: 'forward' },
+      mat: ['sole'],
+      facts: [
+        { stack: 'right knee', over: 'right ankle' },
+        { level: 'arm' },
+        { aim: 'trunk', along: 'up' },
+      ],
+      props: [
+        { prop: 'chair', facing: 'forward', seat: ['seat'], shift: { cm: 8, toward: 'back' } },
+      ],
+    },
   },
   startsFrom: 'mountain',
   counterPose: 'mountain',

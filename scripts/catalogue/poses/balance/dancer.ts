@@ -1,0 +1,85 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'dancer',
+  nameEnglish: 'Dancer',
+  nameSanskrit: 'Natarajasana',
+  aliases: ['lord of the dance', 'king dancer', "dancer's pose", 'natrajasana', 'standing bow'],
+  difficulty: 'intermediate',
+  family: 'balance',
+  bodyAreas: ['thighs', 'chest', 'shoulders', 'back'],
+  twoSided: true,
+  imageDescription:
+    'A person balances on the left leg, tipped forward with the left arm reaching ahead, while the right hand holds the right foot high behind.',
+  steps: [
+    'Stand tall and fix your eyes on something still.',
+    'Bend your right knee, and reach back with your right hand to hold your ankle.',
+    'Breathe in and raise your left arm in front of you.',
+    'Breathe out and press your right foot back and up into your hand, letting your body tip forward.',
+    'Keep your chest lifted and your right knee pointing behind you, not out to the side. Breathe evenly.',
+    'Come upright slowly, let go of your foot and lower it gently.',
+  ],
+  cue: 'Press your foot into your hand and lift your chest.',
+  benefits: [
+    'Stretches the front of the thigh, hip and shoulder.',
+    'Strengthens the standing leg and the back.',
+    'Trains balance.',
+  ],
+  mistakes: [
+    'Letting the lifted knee swing out to the side.',
+    'Pulling the heel in with the hand instead of pressing the foot away.',
+    'Bending only in the lower back.',
+  ],
+  easier: {
+    text: 'Loop a strap round your foot, put your free hand on a wall and lift your knee only a little way behind you.',
+    poseId: 'standing-quad-stretch',
+    imageDescription:
+      'A person stands on the left leg with the left hand on a wall, and holds the right foot behind with a strap in the right hand.',
+    posture: {
+      camera: { turn: -100, tilt: 6 },
+      pelvis: { up: 'up 25 forward', front: 'forward' },
+      spine: { bend: -18 },
+      head: { gaze: 'forward' },
+      leftArm: { upper: 'forward', palm: 'forward', fingers: 'up' },
+      rightArm: { upper: 'down 45 back', palm: 'in', hand: 'fist' },
+      leftLeg: { upper: 'down', toes: 'forward' },
+      rightLeg: { upper: 'down 32 back', lower: 'back 10 up', point: 40 },
+      mat: ['left sole'],
+      props: [
+        { prop: 'wall', at: 'forward', touching: ['left palm'] },
+        {
+          prop: 'strap',
+          through: [
+            'right palm',
+            'right outer foot',
+            'right top of foot',
+            'right inner foot',
+            'right palm',
+          ],
+        },
+      ],
+    },
+  },
+  startsFrom: 'mountain',
+  counterPose: 'standing-forward-bend',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 45,
+  mechanics: ['one-leg-balance', 'deep-backbend', 'knee-folded', 'arms-bound'],
+  advice: {
+    knee: 'Hold your ankle with a long strap, so that your knee bends only halfway.',
+    shoulder: 'Hold your ankle with a strap, and keep your other hand low on a wall.',
+  },
+  posture: {
+    camera: { turn: -80, tilt: 6 },
+    range: 'advanced',
+    pelvis: { up: 'up 72 forward', front: 'down' },
+    spine: { bend: -52, twist: -12 },
+    head: { gaze: 'forward' },
+    leftArm: { upper: 'forward 25 up', palm: 'down' },
+    rightArm: { upper: 'back 10 up', palm: 'in', hand: 'grip', reach: -12 },
+    leftLeg: { upper: 'down', toes: 'forward' },
+    rightLeg: { upper: 'back 5 down', lower: 'up 12 forward', point: 50 },
+    mat: ['left sole'],
+    facts: [{ touch: 'right palm', to: 'right ankle', from: 'right' }],
+  },
+} satisfies PoseSource;
