@@ -31,7 +31,7 @@ const zones = Object.entries(MAY_IMPORT).map(([folder, others]) => {
 });
 
 const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
-const BUILD_TIME = ['scripts/**', '*.config.{js,ts}'];
+const BUILD_TIME = ['scripts/**', 'bench/**', '*.config.{js,ts}'];
 
 const COLOUR = String.raw`/#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})\b|\b(rgb|hsl)a?\(/i`;
 const COLOUR_PROPERTY = '/([cC]olor|^fill|^stroke)$/';

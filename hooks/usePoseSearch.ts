@@ -1,33 +1,42 @@
 import { useMemo, useState } from 'react';
 
-import { NO_FILTER, passesFilter, type PoseFilter } from '@/rules/poses/filter';
-import { searchPoses } from '@/rules/poses/search';
+import { NO_FILTER, sortMatches, type PoseFilter, type SortedMatches } from '@/rules/poses/filter';
+import { createPoseSearch } from '@/rules/poses/search';
 import { CATALOGUE } from '@/services/catalogue';
 import { useUserData } from '@/stores/userData';
-import type { Pose, PoseKind } from '@/types/pose';
+import type { PoseKind } from '@/types/pose';
 
-export interface PoseSearch {
+const search = createPoseSearch(CATALOGUE);
+
+export interface PoseSearch extends SortedMatches {
   query: string;
   setQuery: (query: string) => void;
   kind: PoseKind;
   setKind: (kind: PoseKind) => void;
   filter: PoseFilter;
   setFilter: (filter: PoseFilter) => void;
-  poses: Pose[];
+  nearMiss: boolean;
 }
 
 export function usePoseSearch(): PoseSearch {
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<PoseKind>('pose');
   const [filter, setFilter] = useState(NO_FILTER);
+  // Null while unused, so that starring a pose does not render the whole list.
   const favourites = useUserData(({ data }) => (filter.favouritesOnly ? data.favourites : null));
+  const hiddenFor = useUserData(({ data: { settings } }) =>
+    settings.hidePosesToAvoid ? settings.conditions : null
+  );
 
-  const poses = useMemo(() => {
-    const favouriteIds = new Set(favourites?.map(({ poseId }) => poseId));
-    return searchPoses(CATALOGUE, query).filter(
-      (pose) => pose.kind === kind && passesFilter(pose, filter, favouriteIds)
-    );
-  }, [query, kind, filter, favourites]);
+  const { poses, nearMiss } = useMemo(() => search(query), [query]);
+  const matches = useMemo(
+    () =>
+      sortMatches(poses, kind, filter, {
+        favouriteIds: favourites?.map(({ poseId }) => poseId) ?? [],
+        hiddenFor: hiddenFor ?? [],
+      }),
+    [poses, kind, filter, favourites, hiddenFor]
+  );
 
-  return { query, setQuery, kind, setKind, filter, setFilter, poses };
+  return { query, setQuery, kind, setKind, filter, setFilter, nearMiss, ...matches };
 }

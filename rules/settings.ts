@@ -10,4 +10,5 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   voice: 'full',
   conditions: [],
+  hidePosesToAvoid: false,
 };

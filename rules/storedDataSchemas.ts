@@ -68,4 +68,5 @@ export const SettingsSchema: v.GenericSchema<Settings> = v.object({
   theme: v.picklist(['system', 'light', 'dark']),
   voice: v.picklist(['off', 'brief', 'full']),
   conditions: v.array(v.picklist(CONDITIONS)),
+  hidePosesToAvoid: v.boolean(),
 });

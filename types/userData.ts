@@ -14,6 +14,7 @@ export interface Settings {
   theme: 'system' | 'light' | 'dark';
   voice: 'off' | 'brief' | 'full';
   conditions: Condition[];
+  hidePosesToAvoid: boolean;
 }
 
 /** Stored sessions by month (`YYYY-MM`), then by session id. */

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { DaySessions } from '@/components/calendar/DaySessions';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabHeader } from '@/components/ui/TabHeader';
@@ -14,6 +15,11 @@ export default function CalendarRoute(): ReactElement {
   const header = (
     <TabHeader title="Calendar" subtitle="Your practice, day by day">
       <Button variant="plain" icon="list" title="Plans" onPress={() => router.navigate('/plans')} />
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => router.navigate('/settings')}
+      />
     </TabHeader>
   );
   return (

@@ -1,11 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Modal } from 'react-native';
 
 import { PoseFinder } from '@/components/poses/PoseFinder';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { PushedHeader } from '@/components/ui/PushedHeader';
-import { Screen } from '@/components/ui/Screen';
+import { FullScreen } from '@/components/ui/FullScreen';
 import { MAX_ITEMS } from '@/rules/plans/limits';
 import { formatPoseCount } from '@/rules/plans/poseCount';
 import type { Pose } from '@/types/pose';
@@ -35,42 +33,34 @@ export function ItemPicker({ room, onAdd, onClose }: ItemPickerProps): ReactElem
   };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Add poses"
-      onRequestClose={onClose}
+    <FullScreen
+      title="Add poses"
+      onClose={onClose}
+      footer={
+        <>
+          {isFull && <Banner text={`That fills the plan: it holds at most ${MAX_ITEMS} poses.`} />}
+          <Button
+            title={
+              picked.length > 0
+                ? `Add ${formatPoseCount(picked.length)}`
+                : 'Tap poses to choose them'
+            }
+            disabled={picked.length === 0}
+            onPress={add}
+          />
+        </>
+      }
     >
-      <Screen
-        header={<PushedHeader title="Add poses" onBack={onClose} />}
-        footer={
-          <>
-            {isFull && (
-              <Banner text={`That fills the plan: it holds at most ${MAX_ITEMS} poses.`} />
-            )}
-            <Button
-              title={
-                picked.length > 0
-                  ? `Add ${formatPoseCount(picked.length)}`
-                  : 'Tap poses to choose them'
-              }
-              disabled={picked.length === 0}
-              onPress={add}
-            />
-          </>
-        }
-      >
-        <PoseFinder
-          renderPose={(pose) => (
-            <PoseChoice
-              pose={pose}
-              position={picked.indexOf(pose) + 1}
-              disabled={isFull && !picked.includes(pose)}
-              onToggle={toggle}
-            />
-          )}
-        />
-      </Screen>
-    </Modal>
+      <PoseFinder
+        renderPose={(pose) => (
+          <PoseChoice
+            pose={pose}
+            position={picked.indexOf(pose) + 1}
+            disabled={isFull && !picked.includes(pose)}
+            onToggle={toggle}
+          />
+        )}
+      />
+    </FullScreen>
   );
 }

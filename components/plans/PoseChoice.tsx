@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { PoseSummary } from '@/components/poses/PoseSummary';
+import { PoseSummary, useSpokenSummary } from '@/components/poses/PoseSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Tappable } from '@/components/ui/Tappable';
@@ -23,7 +23,7 @@ export function PoseChoice({ pose, position, disabled, onToggle }: PoseChoicePro
   return (
     <Tappable
       role="checkbox"
-      label={`${pose.nameEnglish}, ${pose.nameSanskrit}`}
+      label={useSpokenSummary(pose)}
       aria-checked={chosen}
       disabled={disabled}
       onPress={() => onToggle(pose)}

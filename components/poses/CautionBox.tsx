@@ -1,17 +1,28 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { themedStyles } from '@/contexts/ThemeContext';
+import { useConditions } from '@/hooks/useConditions';
 import { CONDITION_NAMES } from '@/rules/conditions';
+import { groupCautions } from '@/rules/poses/cautionGroups';
 import { radius, space } from '@/theme';
 import type { Pose } from '@/types/pose';
 
-export function CautionBox({ pose }: { pose: Pose }): ReactElement | null {
+interface CautionBoxProps {
+  pose: Pose;
+  /** Shown after the user's own cautions, when there are any. */
+  offer?: ReactNode;
+  /** Shown last. */
+  children?: ReactNode;
+}
+
+export function CautionBox({ pose, offer, children }: CautionBoxProps): ReactElement | null {
   const styles = useStyles();
-  if (pose.cautions.length === 0) return null;
+  const groups = groupCautions(pose, useConditions());
+  if (groups.length === 0) return null;
   return (
     <View testID="caution-box" style={styles.box}>
       <Row>
@@ -20,16 +31,25 @@ export function CautionBox({ pose }: { pose: Pose }): ReactElement | null {
           Cautions
         </AppText>
       </Row>
-      {pose.cautions.map(({ condition, advice }) => (
-        <View key={condition}>
-          <AppText variant="strong" color="caution">
-            {CONDITION_NAMES[condition]}
+      {groups.map(({ title, own, entries }, index) => (
+        <View key={title} style={styles.group}>
+          <AppText variant="tag" color="caution" style={styles.title}>
+            {title}
           </AppText>
-          <AppText variant="small" color="caution">
-            {advice}
-          </AppText>
+          {entries.map(({ conditions, advice }) => (
+            <View key={advice} accessible>
+              <AppText variant={own ? 'strong' : 'label'} color="caution">
+                {conditions.map((condition) => CONDITION_NAMES[condition]).join(' · ')}
+              </AppText>
+              <AppText variant={own ? 'body' : 'small'} color="caution">
+                {advice}
+              </AppText>
+            </View>
+          ))}
+          {own && !groups[index + 1]?.own && offer}
         </View>
       ))}
+      {children}
     </View>
   );
 }
@@ -41,4 +61,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.cautionGround,
   },
+  group: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.caution },
+  title: { textTransform: 'uppercase', letterSpacing: 0.6 },
 }));

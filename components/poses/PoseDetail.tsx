@@ -1,66 +1,67 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { PlanPicker } from '@/components/plans/PlanPicker';
-import { AppText } from '@/components/ui/AppText';
+import { HealthNote } from '@/components/settings/HealthNote';
 import { BulletList } from '@/components/ui/BulletList';
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
 import { PushedHeader } from '@/components/ui/PushedHeader';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
-import { Tag } from '@/components/ui/Tag';
-import { useFavourite } from '@/hooks/useFavourite';
-import { DIFFICULTY_NAMES } from '@/rules/poses/labels';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useConditions } from '@/hooks/useConditions';
+import { ownCautionLevel } from '@/rules/poses/ownCautions';
+import { firstSide, onSecondSide } from '@/rules/poses/sides';
 import type { Pose } from '@/types/pose';
 
-import { CautionBox } from './CautionBox';
-import { PoseImage } from './PoseImage';
+import { EasierSection } from './EasierSection';
+import { PoseActions } from './PoseActions';
+import { PoseCautions } from './PoseCautions';
+import { PoseLink } from './PoseLink';
+import { PoseTitle } from './PoseTitle';
 import { StepList } from './StepList';
+import { ZoomablePicture } from './ZoomablePicture';
 
 export function PoseDetail({ pose }: { pose: Pose }): ReactElement {
-  const { isFavourite, toggle } = useFavourite(pose.id);
-  const [picking, setPicking] = useState(false);
+  const [side, setSide] = useState(firstSide(pose));
+  const mirrored = side !== firstSide(pose);
+  const shown = mirrored ? onSecondSide(pose) : pose;
+  // A caution that concerns the reader comes before the steps that it warns of.
+  const concernsReader = ownCautionLevel(pose, useConditions()) !== undefined;
   return (
     <Screen
       header={<PushedHeader title={pose.kind === 'mudra' ? 'Mudra' : 'Pose'} />}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            icon={isFavourite ? 'star' : 'star-outline'}
-            title={isFavourite ? 'Favourited' : 'Favourite'}
-            onPress={toggle}
-          />
-          <Button icon="add" title="Add to plan" onPress={() => setPicking(true)} />
-        </ButtonRow>
-      }
+      footer={<PoseActions pose={pose} />}
     >
       <ScrollBody>
-        <PoseImage pose={pose} size="large" />
-        <View>
-          <AppText role="heading" aria-level={2} variant="title">
-            {pose.nameEnglish}
-          </AppText>
-          <AppText color="second">{pose.nameSanskrit}</AppText>
-        </View>
-        <Row wrap>
-          <Tag text={DIFFICULTY_NAMES[pose.difficulty]} />
-          {pose.suggestedMinutes !== undefined && (
-            <Tag text={`Suggested: ${pose.suggestedMinutes} min`} />
-          )}
-        </Row>
+        <ZoomablePicture title={pose.nameEnglish} picture={shown} mirrored={mirrored} />
+        {pose.twoSided && (
+          <SegmentedControl
+            label="Side"
+            segments={{ left: 'Left side', right: 'Right side' }}
+            value={side}
+            onChange={setSide}
+          />
+        )}
+        <PoseTitle pose={pose} />
+        {concernsReader && <PoseCautions pose={pose} />}
         <Section title="Steps">
-          <StepList steps={pose.steps} />
+          <StepList steps={shown.steps} />
         </Section>
-        <CautionBox pose={pose} />
+        {!concernsReader && <PoseCautions pose={pose} />}
         <Section title="Benefits">
           <BulletList lines={pose.benefits} />
         </Section>
+        <EasierSection pose={shown} mirrored={mirrored} />
+        <Section title="Common mistakes">
+          <BulletList lines={shown.mistakes} />
+        </Section>
+        {(pose.startsFrom ?? pose.counterPose) !== null && (
+          <Section title="Before and after">
+            <PoseLink relation="Start from" poseId={pose.startsFrom} />
+            <PoseLink relation="Counter-pose" poseId={pose.counterPose} />
+          </Section>
+        )}
+        <HealthNote />
       </ScrollBody>
-      {picking && <PlanPicker pose={pose} onClose={() => setPicking(false)} />}
     </Screen>
   );
 }

@@ -1,16 +1,16 @@
-import type { ReactElement } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBar } from '@/components/ui/SearchBar';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePoseSearch } from '@/hooks/usePoseSearch';
 import { NO_FILTER } from '@/rules/poses/filter';
-import { DIFFICULTY_NAMES } from '@/rules/poses/labels';
 import { space } from '@/theme';
-import { DIFFICULTIES, type Pose } from '@/types/pose';
+import type { Pose } from '@/types/pose';
+
+import { FilterBar } from './FilterBar';
+import { SearchHints } from './SearchHints';
 
 interface PoseFinderProps {
   renderPose: (pose: Pose) => ReactElement;
@@ -18,62 +18,58 @@ interface PoseFinderProps {
   testID?: string;
 }
 
+// Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
+const placeOf = (_: Pose, index: number): string => String(index);
+
 /** The searchable, filterable catalogue. */
 export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElement {
-  const { query, setQuery, kind, setKind, filter, setFilter, poses } = usePoseSearch();
-  const clear = (): void => {
-    setQuery('');
-    setFilter(NO_FILTER);
-  };
+  const search = usePoseSearch();
+  const { query, setQuery, kind, setKind, filter, setFilter, shown } = search;
+  const list = useRef<FlatList<Pose>>(null);
+  const renderItem = useCallback(({ item }: { item: Pose }) => renderPose(item), [renderPose]);
+  const searching = query.trim() !== '';
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
   return (
     <>
       <View style={styles.search}>
         <SearchBar
           testID={testID}
           label="Search poses and mudras"
-          placeholder="Search by English or Sanskrit name"
+          placeholder="English or Sanskrit name"
           value={query}
           onChange={setQuery}
         />
       </View>
       <FlatList
-        data={poses}
-        keyExtractor={(pose) => pose.id}
-        renderItem={({ item }) => renderPose(item)}
-        initialNumToRender={7}
+        ref={list}
+        data={shown}
+        keyExtractor={placeOf}
+        renderItem={renderItem}
+        initialNumToRender={6}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
-            <SegmentedControl
-              label="Show"
-              segments={{ pose: 'Poses', mudra: 'Mudras' }}
-              value={kind}
-              onChange={setKind}
-            />
-            <ScrollView horizontal contentContainerStyle={styles.chips}>
-              <Chip
-                text="Favourites"
-                icon="star"
-                chosen={filter.favouritesOnly}
-                onPress={() => setFilter({ ...filter, favouritesOnly: !filter.favouritesOnly })}
-              />
-              {DIFFICULTIES.map((level) => (
-                <Chip
-                  key={level}
-                  text={DIFFICULTY_NAMES[level]}
-                  chosen={filter.difficulty === level}
-                  onPress={() =>
-                    setFilter({ ...filter, difficulty: filter.difficulty === level ? null : level })
-                  }
-                />
-              ))}
-            </ScrollView>
+            <FilterBar kind={kind} setKind={setKind} filter={filter} setFilter={setFilter} />
+            {searching && <SearchHints search={search} />}
           </>
         }
         ListEmptyComponent={
-          <EmptyState icon="search-outline" title="No poses match">
-            <Button title="Clear search" onPress={clear} />
+          <EmptyState
+            icon="search-outline"
+            title="No poses match"
+            sentence={
+              filter.favouritesOnly && !searching
+                ? 'Tap the star on a pose to keep it here.'
+                : 'Try another spelling, or fewer filters.'
+            }
+          >
+            <Button
+              title={searching ? 'Clear search' : 'Clear filters'}
+              onPress={() => (searching ? setQuery('') : setFilter(NO_FILTER))}
+            />
           </EmptyState>
         }
       />
@@ -84,5 +80,4 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   list: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
-  chips: { gap: space.sm },
 });

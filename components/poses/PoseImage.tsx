@@ -7,8 +7,10 @@ import { usePicture, type PictureSize } from '@/hooks/useCatalogue';
 import { radius } from '@/theme';
 import type { Pose } from '@/types/pose';
 
+export type Pictured = Pick<Pose, 'imageAsset' | 'imageDescription'>;
+
 interface PoseImageProps {
-  pose: Pick<Pose, 'imageAsset' | 'imageDescription'>;
+  pose: Pictured;
   size: PictureSize;
   /** The second side of a two-sided pose. */
   mirrored?: boolean;

@@ -9,14 +9,14 @@ import { useFavourite } from '@/hooks/useFavourite';
 import { space } from '@/theme';
 import type { Pose } from '@/types/pose';
 
-import { PoseSummary } from './PoseSummary';
+import { PoseSummary, useSpokenSummary } from './PoseSummary';
 
 export const PoseRow = memo(function PoseRow({ pose }: { pose: Pose }): ReactElement {
   const { isFavourite, toggle } = useFavourite(pose.id);
   return (
     <Card testID="pose-row" style={styles.card}>
       <Tappable
-        label={`${pose.nameEnglish}, ${pose.nameSanskrit}, ${pose.difficulty}`}
+        label={useSpokenSummary(pose)}
         onPress={() => router.navigate(`/pose/${pose.id}`)}
         style={styles.open}
       >

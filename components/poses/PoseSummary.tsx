@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
-import { DIFFICULTY_NAMES } from '@/rules/poses/labels';
+import { useConditions } from '@/hooks/useConditions';
+import { DIFFICULTY_NAMES, OWN_CAUTION_NAMES } from '@/rules/poses/labels';
+import { ownCautionLevel } from '@/rules/poses/ownCautions';
 import { space } from '@/theme';
 import type { Pose } from '@/types/pose';
 
+import { OwnCautionTag } from './OwnCautionTag';
 import { PoseImage } from './PoseImage';
 
 export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
@@ -21,10 +24,18 @@ export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
         </AppText>
         <Row wrap gap="xs" style={styles.tags}>
           <Tag text={DIFFICULTY_NAMES[pose.difficulty]} />
+          <OwnCautionTag pose={pose} />
         </Row>
       </View>
     </Row>
   );
+}
+
+/** What a screen reader says for a summary. */
+export function useSpokenSummary(pose: Pose): string {
+  const level = ownCautionLevel(pose, useConditions());
+  const warning = level ? `, ${OWN_CAUTION_NAMES[level].toLowerCase()} with your conditions` : '';
+  return `${pose.nameEnglish}, ${pose.nameSanskrit}, ${pose.difficulty}${warning}`;
 }
 
 const styles = StyleSheet.create({ grow: { flex: 1 }, tags: { marginTop: space.xs } });

@@ -36,7 +36,13 @@ export function Dialog({
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <View
         style={[styles.scrim, { paddingTop: top + space.lg, paddingBottom: bottom + space.lg }]}
       >

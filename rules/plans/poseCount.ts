@@ -1,4 +1,3 @@
-/** "1 pose", "2 poses" */
-export function formatPoseCount(count: number): string {
-  return `${count} ${count === 1 ? 'pose' : 'poses'}`;
-}
+import { counted } from '@/utils/plural';
+
+export const formatPoseCount = (count: number): string => counted(count, 'pose');

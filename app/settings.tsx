@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { HealthSettings } from '@/components/settings/HealthSettings';
+import { PushedHeader } from '@/components/ui/PushedHeader';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+
+export default function SettingsRoute(): ReactElement {
+  return (
+    <Screen header={<PushedHeader title="Settings" parent="/calendar" />}>
+      <ScrollBody>
+        <HealthSettings />
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Tappable } from '@/components/ui/Tappable';
+import { TOUCH_TARGET } from '@/theme';
+
+interface SettingsRowProps {
+  icon: IconName;
+  label: string;
+  description: string;
+  /** Makes the whole row a button. */
+  onPress?: () => void;
+  /** The control at the right. */
+  children?: ReactNode;
+}
+
+export function SettingsRow({
+  icon,
+  label,
+  description,
+  onPress,
+  children,
+}: SettingsRowProps): ReactElement {
+  const row = (
+    <Row gap="md" style={styles.row}>
+      <Icon name={icon} color="accentText" />
+      <View style={styles.words}>
+        <AppText variant="strong">{label}</AppText>
+        <AppText variant="caption" color="second">
+          {description}
+        </AppText>
+      </View>
+      {onPress ? <Icon name="chevron-forward" color="hint" /> : children}
+    </Row>
+  );
+  if (!onPress) return row;
+  return (
+    <Tappable label={`${label}, ${description}`} onPress={onPress}>
+      {row}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET }, words: { flex: 1 } });

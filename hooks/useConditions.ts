@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { alternativesTo } from '@/rules/poses/ownCautions';
+import { CATALOGUE } from '@/services/catalogue';
+import { toggleCondition } from '@/stores/settings';
+import { useUserData } from '@/stores/userData';
+import type { Condition, Pose } from '@/types/pose';
+
+import { useAttempt } from './useAttempt';
+
+export const useConditions = (): Condition[] => useUserData(({ data }) => data.settings.conditions);
+
+export function useConditionToggle(): (condition: Condition) => void {
+  const attempt = useAttempt();
+  return (condition) => void attempt(toggleCondition(condition));
+}
+
+/** The most similar pose that carries none of the user's cautions. */
+export function useAlternative(pose: Pose): Pose | undefined {
+  const conditions = useConditions();
+  return useMemo(() => alternativesTo(pose, conditions, CATALOGUE)[0], [pose, conditions]);
+}
