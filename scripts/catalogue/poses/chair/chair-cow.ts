@@ -34,7 +34,7 @@ export default {
     camera: { turn: -78, tilt: 6 },
     pelvis: { up: 'up 28 forward', front: 'forward' },
     spine: { bend: -56 },
-    head: { bend: -4 },
+    head: { bend: -20 },
     arms: {
       upper: 'down 10 back 8 out',
       lower: 'forward 40 down 8 in',
@@ -47,7 +47,7 @@ export default {
     facts: [
       { touch: 'palm', to: 'thigh', from: 'up' },
       { stack: 'knee', over: 'ankle' },
-      { aim: 'trunk', along: 'up 8 forward' },
+      { aim: 'trunk', along: 'up 5 forward' },
       { place: 'palm', cm: 22, toward: 'forward', of: 'hip' },
     ],
     props: [{ prop: 'chair', facing: 'forward', seat: ['seat'] }],
