@@ -42,7 +42,7 @@ export default {
     imageDescription:
       'A person stands upright on the left leg, holding the straight right leg low in front with a strap round the foot.',
     posture: {
-      camera: { turn: -66, tilt: 6 },
+      camera: { turn: 58, tilt: 6 },
       head: { gaze: 'forward' },
       arms: { upper: 'down 25 forward', lower: 'forward 35 down 12 in', palm: 'in', hand: 'fist' },
       leftLeg: { upper: 'down', toes: 'forward' },
@@ -86,7 +86,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -62, tilt: 6 },
+    camera: { turn: 52, tilt: 6 },
     range: 'advanced',
     pelvis: { up: 'up 5 back', front: 'forward' },
     spine: { bend: 14, twist: 10 },
