@@ -29,7 +29,20 @@ export default {
     'Leaving the head hanging in the air. Rest it on your hands or a cushion.',
   ],
   easier: {
-    text: 'Lie forward on a bolster or a pile of cushions, with a folded blanket between your thighs and calves.',
+    text: 'Take your knees wide and lie forward on a bolster or a pile of cushions, with your head turned to one side.',
+    imageDescription:
+      'A person kneels with knees wide and hips on their heels, resting their chest and one cheek on a bolster, with a forearm on the mat on each side.',
+    posture: {
+      camera: { turn: -72, tilt: 14 },
+      pelvis: { up: 'forward 22 up', front: 'down' },
+      spine: { bend: 24 },
+      head: { twist: -65 },
+      arms: { upper: 'down 30 forward 20 out', lower: 'forward', fingers: 'forward', palm: 'down' },
+      legs: { upper: 'forward 25 down 28 out', lower: 'back 24 in' },
+      mat: ['shin', 'forearm', 'palm'],
+      facts: [{ touch: 'heel', to: 'hips' }],
+      props: [{ prop: 'bolster', under: ['chest', 'head'] }],
+    },
   },
   startsFrom: 'table-top',
   counterPose: 'table-top',

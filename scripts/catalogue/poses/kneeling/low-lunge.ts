@@ -29,7 +29,21 @@ export default {
     'Taking too short a step, so that the front heel lifts.',
   ],
   easier: {
-    text: 'Put a folded blanket under your back knee, and keep your hands on blocks or on your front thigh.',
+    text: 'Keep your hands on tall blocks, one on each side of your front leg. If your back knee is tender, put a folded blanket under it.',
+    imageDescription:
+      'A person lunges with the right foot forward and the left knee on the mat, chest lifted and each hand on a tall block.',
+    posture: {
+      camera: { turn: -68, tilt: 10 },
+      pelvis: { up: 'up 42 forward', front: 'forward' },
+      spine: { bend: -10 },
+      head: { gaze: 'forward 20 down' },
+      arms: { upper: 'down 8 out', fingers: 'forward' },
+      rightLeg: { upper: 'forward 8 up', lower: 'down', toes: 'forward' },
+      leftLeg: { upper: 'down 35 back', lower: 'back' },
+      mat: ['right sole', 'left shin'],
+      facts: [{ stack: 'right knee', over: 'right ankle' }],
+      props: [{ prop: 'block', under: 'palm', height: 'high' }],
+    },
   },
   startsFrom: 'table-top',
   counterPose: 'childs-pose',

@@ -1,0 +1,65 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'bird-dog',
+  nameEnglish: 'Bird Dog',
+  nameSanskrit: 'Utthita Chakravakasana',
+  aliases: [
+    'balancing table',
+    'sunbird',
+    'opposite arm and leg',
+    'birddog',
+    'dandayamana bharmanasana',
+  ],
+  difficulty: 'beginner',
+  family: 'kneeling',
+  bodyAreas: ['core', 'back', 'hips'],
+  twoSided: true,
+  imageDescription:
+    'A person balances on the left hand and right knee, with the right arm reaching forward and the left leg reaching back, level with a flat back.',
+  steps: [
+    'Start on your hands and knees, wrists under shoulders and knees under hips.',
+    'Slide your left foot back and lift the leg to hip height, toes pointing down.',
+    'When you feel steady, reach your right arm forward, thumb up.',
+    'Look at the mat, keep your hips level and breathe evenly.',
+    'Breathe out, and lower your hand and knee to the mat.',
+  ],
+  cue: 'Reach long from fingers to heel, with your hips level.',
+  benefits: ['Strengthens the back, belly and buttocks.', 'Trains balance close to the floor.'],
+  mistakes: [
+    'Kicking the leg so high that the lower back sags.',
+    'Rolling the hip of the lifted leg open.',
+  ],
+  easier: {
+    text: 'Keep both hands down and lift only the leg, or leave its toes on the mat.',
+    poseId: 'table-top',
+  },
+  startsFrom: 'table-top',
+  counterPose: 'childs-pose',
+  defaultHoldSec: 15,
+  suggestedMaxHoldSec: 45,
+  mechanics: ['kneeling', 'weight-on-hands', 'arms-overhead', 'unsteady-stance'],
+  advice: {
+    wrist: 'Rest on your fist, or come down onto your forearms and lift only the leg.',
+    shoulder: 'Keep both hands on the mat and lift only the leg.',
+    balance: 'Lift one limb at a time, and keep the other three on the mat.',
+    pregnancy: 'Lift one limb at a time, and keep the other three on the mat.',
+  },
+  posture: {
+    camera: { turn: 72, tilt: 12 },
+    pelvis: { up: 'forward 8 up', front: 'down' },
+    head: { gaze: 'down 10 forward' },
+    rightArm: { upper: 'forward', palm: 'in' },
+    leftArm: { upper: 'down', fingers: 'forward' },
+    rightLeg: { upper: 'down', lower: 'back' },
+    leftLeg: { upper: 'back', toes: 'down', kneecap: 'down' },
+    mat: ['left palm', 'right shin'],
+    facts: [
+      { stack: 'left shoulder', over: 'left wrist' },
+      { aim: 'right thigh', along: 'down' },
+      { level: 'left leg' },
+      { level: 'right arm' },
+      { level: 'hip line' },
+    ],
+  },
+} satisfies PoseSource;

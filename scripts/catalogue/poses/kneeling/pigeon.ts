@@ -1,0 +1,88 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'pigeon',
+  nameEnglish: 'Pigeon',
+  nameSanskrit: 'Ardha Kapotasana',
+  aliases: [
+    'half pigeon',
+    'pigeon stretch',
+    'one-legged pigeon',
+    'swan',
+    'eka pada rajakapotasana',
+    'hip opener',
+  ],
+  difficulty: 'intermediate',
+  family: 'kneeling',
+  bodyAreas: ['hips', 'thighs'],
+  twoSided: true,
+  imageDescription:
+    'A person has the right leg folded on the mat in front and the left leg stretched straight behind, with chest lifted and fingertips on the mat.',
+  steps: [
+    'From your hands and knees, bring your right knee forward behind your right wrist.',
+    'Angle your right shin so that the foot lies in front of your left hip.',
+    'Slide your left leg straight back, and lower your hips, keeping them level.',
+    'Set your fingertips on the mat and lift your chest.',
+    'Breathe slowly. The stretch belongs in your right buttock, so come out if you feel it in the knee.',
+    'To come out, press into your hands, lift your hips and slide your right knee back.',
+  ],
+  cue: 'Keep your hips level and your chest lifted.',
+  benefits: [
+    'Stretches the buttock and outer hip of the front leg.',
+    'Stretches the front of the hip of the back leg.',
+  ],
+  mistakes: ['Rolling onto one buttock.', 'Pulling the front shin forward until the knee twists.'],
+  easier: {
+    text: 'Fill the gap under your right hip with a block, and lean forward onto your hands. Reclining Pigeon gives the stretch with no weight on the knee.',
+    poseId: 'reclining-pigeon',
+    imageDescription:
+      'A person has the right leg folded in front and the left leg long behind, with a block under the right hip and palms on the mat.',
+    posture: {
+      camera: { turn: -76, tilt: 12 },
+      range: 'advanced',
+      pelvis: { up: 'up 55 forward', front: 'forward' },
+      spine: { bend: -25 },
+      head: { gaze: 'forward 15 down' },
+      arms: { upper: 'down 10 out 30 forward', fingers: 'forward' },
+      rightLeg: { upper: 'forward 20 out 22 down', lower: 'in 45 back', point: 55 },
+      leftLeg: { upper: 'back 22 down', lower: 'back' },
+      mat: ['right knee', 'right foot', 'left shin', 'palm'],
+      facts: [{ level: 'hip line' }],
+      props: [
+        {
+          prop: 'block',
+          under: 'right buttock',
+          height: 'low',
+          across: true,
+          shift: { cm: 5, toward: 'right' },
+        },
+      ],
+    },
+  },
+  startsFrom: 'table-top',
+  counterPose: 'downward-dog',
+  defaultHoldSec: 40,
+  suggestedMaxHoldSec: 120,
+  mechanics: ['lotus-legs', 'extreme-hip-range', 'gentle-backbend'],
+  advice: {
+    knee: 'Lie on your back and gently draw one thigh towards the opposite shoulder instead.',
+    ankle: 'Lie on your back and gently draw one thigh towards the opposite shoulder instead.',
+  },
+  posture: {
+    camera: { turn: 46, tilt: 16 },
+    range: 'advanced',
+    pelvis: { up: 'up 42 forward', front: 'forward' },
+    spine: { bend: -42 },
+    head: { gaze: 'forward' },
+    arms: {
+      upper: 'down 24 out 8 forward',
+      palm: 'back 30 down',
+      fingers: 'down 30 forward',
+      hand: 'fingertips',
+    },
+    rightLeg: { upper: 'forward 22 out 10 down', lower: 'in 30 back', point: 55 },
+    leftLeg: { upper: 'back 12 down', lower: 'back' },
+    mat: ['right knee', 'right foot', 'left shin', 'fingertips'],
+    facts: [{ level: 'hip line' }],
+  },
+} satisfies PoseSource;

@@ -1,0 +1,83 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'revolved-lunge',
+  nameEnglish: 'Revolved Lunge',
+  nameSanskrit: 'Parivrtta Anjaneyasana',
+  aliases: [
+    'twisted lunge',
+    'lunge twist',
+    'low lunge twist',
+    'revolved low lunge',
+    'revolved crescent lunge',
+    'parivritta anjaneyasana',
+  ],
+  difficulty: 'intermediate',
+  family: 'kneeling',
+  bodyAreas: ['back', 'hips', 'core'],
+  twoSided: true,
+  imageDescription:
+    'A person lunges with the right foot forward and the left knee down, twisting to the right with palms together and the left elbow hooked outside the right thigh.',
+  steps: [
+    'Kneel in a lunge with your right foot forward, its knee above the ankle, and your left knee on the mat.',
+    'Join your palms at your chest. Breathe in and lengthen your spine.',
+    'Breathe out, lean forward and turn right, hooking your left elbow outside your right thigh.',
+    'Press your palms together, and turn your chest towards your thumbs.',
+    'Look to the side, and breathe steadily.',
+    'Breathe in to unwind, then lower your hands and bring your right knee back.',
+  ],
+  cue: 'Lengthen as you breathe in, and turn as you breathe out.',
+  benefits: [
+    'Turns the middle and upper back.',
+    'Stretches the front of the back hip, and trains balance.',
+  ],
+  mistakes: [
+    'Rounding the back to hook the elbow.',
+    'Pushing the front knee inwards with the arm.',
+  ],
+  easier: {
+    text: 'Stay upright in Low Lunge, rest your left hand on your right thigh and turn only a little.',
+    poseId: 'low-lunge',
+  },
+  startsFrom: 'low-lunge',
+  counterPose: 'childs-pose',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 45,
+  mechanics: [
+    'kneeling',
+    'loaded-knee-bend',
+    'deep-twist',
+    'closed-twist',
+    'deep-hip-bend',
+    'unsteady-stance',
+    'wrists-bent-back',
+    'neck-turned-or-tipped',
+  ],
+  advice: {
+    knee: 'Pad your back knee with a folded blanket. If it still hurts, do the twist on a chair.',
+    neck: 'Look down at the mat.',
+  },
+  posture: {
+    camera: { turn: -68, tilt: 10 },
+    range: 'advanced',
+    pelvis: { up: 'up 62 forward', front: 'down 20 right' },
+    spine: { bend: 8, twist: -70 },
+    head: { gaze: 'right 15 forward' },
+    leftArm: {
+      upper: 'down 35 right',
+      lower: 'up 10 right 20 forward',
+      palm: 'up',
+      fingers: 'forward',
+    },
+    rightArm: { upper: 'up 45 right', lower: 'down 15 right', palm: 'down', fingers: 'forward' },
+    rightLeg: { upper: 'forward 8 up', lower: 'down', toes: 'forward' },
+    leftLeg: { upper: 'down 38 back', lower: 'back' },
+    mat: ['right sole', 'left shin'],
+    facts: [
+      { stack: 'right knee', over: 'right ankle' },
+      { touch: 'left elbow', to: 'right thigh', from: 'right' },
+      { together: 'palm' },
+      { inLine: ['left elbow', 'wrist', 'right elbow'] },
+    ],
+  },
+} satisfies PoseSource;
