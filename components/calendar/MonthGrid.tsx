@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   card: { padding: space.xs, paddingBottom: space.sm },
   header: { paddingLeft: space.md },
   grow: { flex: 1 },
-  weekdays: { gap: 0, paddingBottom: space.xs },
+  weekdays: { columnGap: 0, paddingBottom: space.xs },
   grid: { paddingLeft: 0, paddingRight: 0 },
 });

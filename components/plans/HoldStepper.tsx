@@ -67,7 +67,7 @@ export function HoldStepper({
 }
 
 const styles = StyleSheet.create({
-  stepper: { gap: 0, flexShrink: 1 },
+  stepper: { columnGap: 0, flexShrink: 1 },
   input: { minHeight: TOUCH_TARGET, paddingHorizontal: space.xs, textAlign: 'center' },
   unit: { flexShrink: 1 },
 });

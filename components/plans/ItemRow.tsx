@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
   handle: { width: TOUCH_TARGET, height: 56, alignItems: 'center', justifyContent: 'center' },
   picture: { width: 56, height: 56 },
   words: { flex: 1, paddingLeft: space.sm },
-  moves: { gap: 0, marginLeft: 'auto' },
+  moves: { columnGap: 0, marginLeft: 'auto' },
   error: { paddingHorizontal: space.sm },
 });
