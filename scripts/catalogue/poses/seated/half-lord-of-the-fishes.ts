@@ -1,0 +1,91 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'half-lord-of-the-fishes',
+  nameEnglish: 'Half Lord of the Fishes',
+  nameSanskrit: 'Ardha Matsyendrasana',
+  aliases: [
+    'ardha matsyendrasana i',
+    'matsyendrasana',
+    'half spinal twist',
+    'seated twist',
+    'ardha matsyendrasan',
+  ],
+  difficulty: 'intermediate',
+  family: 'seated',
+  bodyAreas: ['back', 'hips', 'shoulders'],
+  twoSided: true,
+  imageDescription:
+    'A person sits with one leg folded on the mat and the other foot crossed over it, twisting towards the raised knee with the opposite elbow hooked outside it.',
+  steps: [
+    'Sit with your knees bent, and slide your left foot under your right leg to your right hip.',
+    'Stand your right foot on the mat outside your left knee.',
+    'Put your right hand on the mat behind you. Breathe in and sit tall.',
+    'Breathe out, turn to the right and hook your left elbow outside your right knee, hand pointing up.',
+    'Look towards your right shoulder, and breathe evenly with both hips down.',
+    'To come out, turn back to the front and uncross your legs.',
+  ],
+  cue: 'Stay tall, and let the turn rise from your waist.',
+  benefits: ['Trains the whole spine to turn.', 'Stretches the outer hip and buttock.'],
+  mistakes: ['Levering the twist with the elbow.', 'Sitting on the heel, or letting one hip lift.'],
+  easier: {
+    text: 'Sit on a folded blanket with your left leg straight. Hold your right knee with your left hand, and put your right hand on a block.',
+    poseId: 'simple-seated-twist',
+    imageDescription:
+      'A person sits on a blanket with one leg straight and the other crossed over it, holding the raised knee and turning towards it, the rear hand on a block.',
+    posture: {
+      camera: { turn: -56, tilt: 14 },
+      spine: { twist: -42 },
+      head: { twist: -55 },
+      leftLeg: { upper: 'forward 7 down 5 in', toes: 'up' },
+      rightLeg: { upper: 'up 42 forward 12 in', lower: 'down 30 forward 20 in', toes: 'forward' },
+      rightArm: { upper: 'down 25 back 14 out', fingers: 'back', palm: 'down' },
+      leftArm: {
+        upper: 'down 55 forward 10 in',
+        lower: 'right 15 forward',
+        palm: 'back',
+        hand: 'relaxed',
+      },
+      mat: ['left heel', 'right sole'],
+      facts: [
+        { aim: 'trunk', along: 'up' },
+        { touch: 'left palm', to: 'right knee', from: 'forward 50 right' },
+        { touch: 'right ankle', to: 'left knee', from: 'left' },
+      ],
+      props: [
+        { prop: 'block', under: 'right palm', height: 'low' },
+        { prop: 'blanket', under: ['seat'], across: true, shift: { cm: 4, toward: 'forward' } },
+      ],
+    },
+  },
+  startsFrom: 'staff',
+  counterPose: 'staff',
+  defaultHoldSec: 30,
+  suggestedMaxHoldSec: 60,
+  mechanics: [
+    'deep-twist',
+    'closed-twist',
+    'deep-hip-bend',
+    'knee-folded',
+    'neck-turned-or-tipped',
+  ],
+  advice: {
+    knee: 'Keep your left leg straight, and bend your right knee only as far as is comfortable.',
+  },
+  posture: {
+    camera: { turn: -55, tilt: 12 },
+    range: 'advanced',
+    spine: { twist: -62 },
+    head: { twist: -50 },
+    leftLeg: { upper: 'forward 10 in 5 down', lower: 'back 42 in', point: 55 },
+    rightLeg: { upper: 'up 38 forward 15 in', lower: 'down 28 forward 12 in', toes: 'forward' },
+    rightArm: { upper: 'down 14 back 12 out', fingers: 'back' },
+    leftArm: { upper: 'down 50 right 25 forward', lower: 'up 20 right', palm: 'right' },
+    mat: ['seat', 'right sole', 'left knee', 'left foot', 'right palm'],
+    facts: [
+      { aim: 'trunk', along: 'up' },
+      { touch: 'left elbow', to: 'right outer knee' },
+      { touch: 'right ankle', to: 'left knee', from: 'left' },
+    ],
+  },
+} satisfies PoseSource;

@@ -1,0 +1,68 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'simple-seated-twist',
+  nameEnglish: 'Simple Seated Twist',
+  nameSanskrit: 'Vakrasana',
+  aliases: [
+    'seated spinal twist',
+    'sitting twist',
+    'half twist',
+    'one leg seated twist',
+    'vakrasan',
+  ],
+  difficulty: 'beginner',
+  family: 'seated',
+  bodyAreas: ['back', 'hips'],
+  twoSided: true,
+  imageDescription:
+    'A person sits with one leg straight and the other knee raised, holding that knee with the opposite hand and turning towards it, the other hand on the mat behind.',
+  steps: [
+    'Sit with your legs straight out in front of you.',
+    'Bend your right knee, and stand that foot on the mat beside your left knee, without crossing it over.',
+    'Put your right hand on the mat behind you, and hold your right knee with your left hand.',
+    'Breathe in and sit tall. Breathe out and turn your chest to the right.',
+    'Let your head follow, and keep breathing easily.',
+    'To come out, turn back to the front and straighten your right leg.',
+  ],
+  cue: 'Grow taller as you breathe in, and turn gently as you breathe out.',
+  benefits: [
+    'Trains the upper and middle back to turn.',
+    'Stretches the outer hip and the sides of the waist.',
+  ],
+  mistakes: [
+    'Slumping back onto the rear hand.',
+    'Hauling on the knee, or turning the head further than is comfortable.',
+  ],
+  easier: {
+    text: 'Sit on a folded blanket with your right foot further away, or do the twist on a chair.',
+    poseId: 'chair-twist',
+  },
+  startsFrom: 'staff',
+  counterPose: 'staff',
+  defaultHoldSec: 30,
+  suggestedMaxHoldSec: 60,
+  mechanics: ['gentle-twist', 'neck-turned-or-tipped', 'deep-hip-bend'],
+  advice: {
+    pregnancy: 'Turn to the left, away from your raised knee, so that your belly has room.',
+  },
+  posture: {
+    camera: { turn: -52, tilt: 12 },
+    spine: { twist: -50 },
+    head: { twist: -55 },
+    leftLeg: { upper: 'forward 3 down', toes: 'up' },
+    rightLeg: { upper: 'up 42 forward', lower: 'down 25 forward', toes: 'forward' },
+    rightArm: { upper: 'down 28 back 8 out', fingers: 'back' },
+    leftArm: {
+      upper: 'down 55 forward 10 in',
+      lower: 'right 25 forward',
+      palm: 'back',
+      hand: 'relaxed',
+    },
+    mat: ['seat', 'left heel', 'right sole', 'right palm'],
+    facts: [
+      { touch: 'left palm', to: 'right knee', from: 'forward 40 right' },
+      { aim: 'trunk', along: 'up 4 back' },
+    ],
+  },
+} satisfies PoseSource;
