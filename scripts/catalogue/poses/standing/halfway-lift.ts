@@ -32,7 +32,20 @@ export default {
     'Teaches you to bend from the hips rather than the waist.',
   ],
   mistakes: ['Reaching for the floor, which rounds the back.', 'Lifting the chin to look forward.'],
-  easier: { text: 'Bend your knees and put your hands on your thighs, or on the seat of a chair.' },
+  easier: {
+    text: 'Bend your knees and put your hands on your thighs, or on the seat of a chair.',
+    imageDescription:
+      'A person tips forward with soft knees and a flat back, both hands on the seat of a chair.',
+    posture: {
+      camera: { turn: -76, tilt: 8 },
+      pelvis: { up: 'forward 16 up', front: 'down' },
+      head: { gaze: 'down 20 forward' },
+      arms: { upper: 'down 18 forward', fingers: 'forward' },
+      legs: { upper: 'down 18 forward', lower: 'down 6 back', toes: 'forward' },
+      mat: ['sole'],
+      props: [{ prop: 'chair', facing: 'back', seat: ['palm'] }],
+    },
+  },
   startsFrom: 'standing-forward-bend',
   counterPose: 'mountain',
   defaultHoldSec: 15,

@@ -29,7 +29,21 @@ export default {
     'Bouncing to get lower.',
     'Standing up quickly, which can make you dizzy.',
   ],
-  easier: { text: 'Bend your knees well and rest your hands on blocks or on the seat of a chair.' },
+  easier: {
+    text: 'Bend your knees well and rest your hands on blocks or on the seat of a chair.',
+    imageDescription:
+      'A person folds forward with the knees well bent, the head hanging and each hand on a tall block.',
+    posture: {
+      camera: { turn: -72, tilt: 8 },
+      pelvis: { up: 'forward 8 down', front: 'down' },
+      spine: { bend: 30 },
+      head: { bend: 20 },
+      arms: { upper: 'down 15 back 5 out', lower: 'down 15 forward', fingers: 'forward' },
+      legs: { upper: 'down 30 forward', lower: 'down 14 back', toes: 'forward' },
+      mat: ['sole'],
+      props: [{ prop: 'block', under: 'palm', height: 'high' }],
+    },
+  },
   startsFrom: 'mountain',
   counterPose: 'upward-salute',
   defaultHoldSec: 30,

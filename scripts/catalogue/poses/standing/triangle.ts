@@ -31,6 +31,27 @@ export default {
   ],
   easier: {
     text: 'Rest your lower hand on a tall block or the seat of a chair, and keep your top hand on your hip.',
+    imageDescription:
+      'A person tips sideways over the straight right leg, with the right hand on a tall block and the left hand on the hip.',
+    posture: {
+      camera: { turn: -6, tilt: 10 },
+      pelvis: { up: 'up 58 right', front: 'forward 15 down' },
+      spine: { side: -17, twist: 18 },
+      head: { gaze: 'forward' },
+      rightArm: { upper: 'down 8 back', fingers: 'right' },
+      leftArm: {
+        upper: 'left 45 up 15 back',
+        lower: 'down 25 left 15 forward',
+        palm: 'down',
+        fingers: 'forward 20 left 25 down',
+        hand: 'relaxed',
+      },
+      rightLeg: { upper: 'down 36 right', kneecap: 'right 36 up', toes: 'right' },
+      leftLeg: { upper: 'down 26 left', toes: 'forward 12 right' },
+      mat: ['sole'],
+      facts: [{ touch: 'left palm', to: 'hips', from: 'up 30 left' }],
+      props: [{ prop: 'block', under: 'right palm', height: 'high' }],
+    },
   },
   startsFrom: 'mountain',
   counterPose: 'mountain',

@@ -1,0 +1,72 @@
+import type { PoseSource } from '@/scripts/catalogue/source';
+
+export default {
+  id: 'revolved-chair',
+  nameEnglish: 'Revolved Chair',
+  nameSanskrit: 'Parivrtta Utkatasana',
+  aliases: ['twisted chair', 'chair prayer twist', 'revolved utkatasana', 'parivritta utkatasana'],
+  difficulty: 'intermediate',
+  family: 'standing',
+  bodyAreas: ['thighs', 'back', 'core'],
+  twoSided: true,
+  imageDescription:
+    'A person squats halfway with knees together and twists to the right, the left elbow outside the right knee and the palms pressed together.',
+  steps: [
+    'Stand with your feet together and your palms together at your chest.',
+    'Bend your knees and send your hips back as if to sit on a chair.',
+    'Breathe in to lengthen your back. Breathe out, lean forward and turn to the right.',
+    'Hook your left elbow outside your right knee, and press your palms together so that your right elbow points up.',
+    'Keep your knees side by side, look to the side and breathe evenly.',
+    'Breathe in to unwind, then straighten your legs.',
+  ],
+  cue: 'Knees level, hips low, chest turning.',
+  benefits: ['Strengthens the thighs and buttocks.', 'Turns the upper and middle back.'],
+  mistakes: [
+    'Letting one knee slide ahead of the other.',
+    'Rounding the back to get the elbow across.',
+  ],
+  easier: {
+    text: 'Stay higher, put your left hand on your right thigh and turn only a little.',
+    poseId: 'chair',
+  },
+  startsFrom: 'chair',
+  counterPose: 'standing-forward-bend',
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 45,
+  mechanics: [
+    'loaded-knee-bend',
+    'deep-twist',
+    'closed-twist',
+    'wrists-bent-back',
+    'neck-turned-or-tipped',
+    'deep-hip-bend',
+    'unsteady-stance',
+  ],
+  advice: { neck: 'Look down at the floor.' },
+  posture: {
+    camera: { turn: -70, tilt: 8 },
+    pelvis: { up: 'forward 35 up', front: 'down 35 forward 8 right' },
+    spine: { bend: 18, twist: -62, side: -8 },
+    head: { gaze: 'right 10 up' },
+    leftArm: {
+      upper: 'down 40 right 15 back',
+      lower: 'up 25 right',
+      palm: 'up',
+      fingers: 'forward 20 right',
+    },
+    rightArm: {
+      upper: 'up 45 right 30 back',
+      lower: 'down 25 right',
+      palm: 'down',
+      fingers: 'forward 20 right',
+    },
+    legs: { upper: 'down 65 forward 3 in', lower: 'down 30 back', toes: 'forward' },
+    mat: ['sole'],
+    facts: [
+      { place: 'left elbow', cm: 5, toward: 'back', of: 'right knee' },
+      { together: 'palm' },
+      { together: 'knee' },
+      { touch: 'left elbow', to: 'right thigh', from: 'right' },
+    ],
+  },
+} satisfies PoseSource;
