@@ -134,10 +134,13 @@ export const MECHANICS = {
   /** Cow, Sphinx, Bridge. */
   'gentle-backbend': modify(['lower-back'], 'Arch less, and ease off if your lower back pinches.'),
   /** Camel, Bow, Wheel. */
-  'deep-backbend': avoid(
-    ['lower-back', 'osteoporosis', 'pregnancy', 'hernia', 'high-blood-pressure'],
-    'Sit tall, draw your shoulders back and lift your breastbone a little instead.'
-  ),
+  'deep-backbend': [
+    ...avoid(
+      ['lower-back', 'osteoporosis', 'pregnancy', 'hernia', 'high-blood-pressure'],
+      'Sit tall, draw your shoulders back and lift your breastbone a little instead.'
+    ),
+    ...modify(['heart'], 'Arch only a little, keep the hold short and never hold your breath.'),
+  ],
 
   'lying-on-belly': [
     ...avoid(['pregnancy'], REST_ON_SIDE),
@@ -147,6 +150,17 @@ export const MECHANICS = {
     ['pregnancy', 'hernia'],
     'Choose a pose in which your belly stays soft and you can breathe freely instead.'
   ),
+  /** An effort that is hard to make without holding the breath: arm balances. */
+  straining: [
+    ...avoid(
+      ['high-blood-pressure', 'heart'],
+      'Choose a pose that you can hold without straining or holding your breath instead.'
+    ),
+    ...avoid(
+      ['glaucoma'],
+      'Choose a pose that keeps your head above your heart and needs no straining instead.'
+    ),
+  ],
   'lying-on-back': modify(
     ['pregnancy'],
     'After 16 weeks, stay on your back only briefly, and roll onto your side if you feel faint.'
@@ -175,7 +189,7 @@ export const MECHANICS = {
   /** A fall would be hard to catch: arm balances, standing binds. */
   'risk-of-fall': avoid(
     ['balance', 'pregnancy', 'osteoporosis'],
-    'Choose a pose with both feet or both knees on the floor instead.'
+    'Choose a steady, upright pose that you can leave at any moment instead.'
   ),
 } satisfies Record<string, Caution[]>;
 

@@ -2,12 +2,13 @@ import { text } from 'node:stream/consumers';
 
 import type { Appearance } from '../figure/appearance';
 import { postureFaults } from './faults';
+import { loadsOn, type Load } from './loads';
 import type { Posture } from './posture';
 import { solvePosture } from './solve';
 
 /*
- * Reads a JSON list of postures and prints each one's faults by name. Tests run this as a process
- * of its own, because arithmetic is many times slower inside Jest's sandbox.
+ * Reads a JSON list of postures and prints each one's faults and loads by name. Tests run this as
+ * a process of its own, because arithmetic is many times slower inside Jest's sandbox.
  */
 
 interface Named {
@@ -16,15 +17,16 @@ interface Named {
   appearance: Appearance;
 }
 
-function faultsOf({ shape, appearance }: Named): string[] {
+function reportOn({ shape, appearance }: Named): { faults: string[]; loads: Load[] } {
   try {
-    return postureFaults(solvePosture(shape, appearance));
+    const solved = solvePosture(shape, appearance);
+    return { faults: postureFaults(solved), loads: loadsOn(solved.body) };
   } catch (error) {
-    return [String(error)];
+    return { faults: [String(error)], loads: [] };
   }
 }
 
 void text(process.stdin).then((json) => {
   const postures: Named[] = JSON.parse(json);
-  console.log(JSON.stringify(postures.map((each) => [each.name, faultsOf(each)])));
+  console.log(JSON.stringify(postures.map((each) => [each.name, reportOn(each)])));
 });

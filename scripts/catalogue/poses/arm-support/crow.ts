@@ -62,27 +62,13 @@ export default {
     'deep-hip-bend',
     'knee-folded',
     'gentle-rounding',
+    'straining',
   ],
   advice: {
     knee: 'Start with your hips high and your knees half bent, and leave your feet on the mat.',
     'lower-back': 'Keep your feet on the mat, and round your back only as far as is comfortable.',
   },
   cautions: [
-    {
-      condition: 'high-blood-pressure',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'heart',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'avoid',
-      advice: 'Choose a pose that keeps your head above your heart and needs no straining instead.',
-    },
     {
       condition: 'neck',
       level: 'modify',

@@ -43,26 +43,15 @@ export default {
     'deep-twist',
     'closed-twist',
     'extreme-hip-range',
+    'straining',
   ],
-  advice: {
-    'lower-back': 'Leave out the balance, and do an easy seated twist with a long back.',
-  },
   cautions: [
     {
-      condition: 'high-blood-pressure',
+      condition: 'lower-back',
       level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
+      advice: 'Do an easy seated twist with a long back instead.',
     },
-    {
-      condition: 'heart',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'avoid',
-      advice: 'Choose a pose that keeps your head above your heart and needs no straining instead.',
-    },
+
     {
       condition: 'neck',
       level: 'modify',

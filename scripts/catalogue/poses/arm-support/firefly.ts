@@ -43,26 +43,18 @@ export default {
     'rounded-forward-fold',
     'strong-abdominal-work',
     'risk-of-fall',
+    'straining',
   ],
-  advice: {
-    'lower-back':
-      'Leave this pose out while your back is sore, since it rounds the spine under load.',
-  },
   cautions: [
     {
-      condition: 'high-blood-pressure',
+      condition: 'knee',
       level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
+      advice: 'Keep your knees a little bent, and put your feet down softly.',
     },
     {
-      condition: 'heart',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
+      condition: 'lower-back',
+      level: 'avoid',
+      advice: 'Choose a pose that does not round your back under load instead.',
     },
   ],
   posture: {

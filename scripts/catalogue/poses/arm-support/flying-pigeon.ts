@@ -44,26 +44,15 @@ export default {
     'lotus-legs',
     'extreme-hip-range',
     'gentle-rounding',
+    'straining',
   ],
-  advice: {
-    'lower-back': 'Stay upright in Standing Figure Four, with your back long.',
-  },
   cautions: [
     {
-      condition: 'high-blood-pressure',
+      condition: 'lower-back',
       level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
+      advice: 'Stretch your hip sitting on a chair, with your back long, instead.',
     },
-    {
-      condition: 'heart',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'avoid',
-      advice: 'Choose a pose that keeps your head above your heart and needs no straining instead.',
-    },
+
     {
       condition: 'neck',
       level: 'modify',

@@ -43,26 +43,12 @@ export default {
     'risk-of-fall',
     'extreme-hip-range',
     'loaded-knee-bend',
+    'straining',
   ],
   advice: {
     knee: 'Stay in a shallow lunge with your hands on blocks, and leave out the balance.',
   },
   cautions: [
-    {
-      condition: 'high-blood-pressure',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'heart',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'avoid',
-      advice: 'Choose a pose that keeps your head above your heart and needs no straining instead.',
-    },
     {
       condition: 'neck',
       level: 'modify',

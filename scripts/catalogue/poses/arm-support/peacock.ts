@@ -34,23 +34,8 @@ export default {
   counterPose: 'childs-pose',
   defaultHoldSec: 10,
   suggestedMaxHoldSec: 30,
-  mechanics: ['full-weight-on-hands', 'strong-abdominal-work', 'risk-of-fall'],
+  mechanics: ['full-weight-on-hands', 'strong-abdominal-work', 'risk-of-fall', 'straining'],
   cautions: [
-    {
-      condition: 'high-blood-pressure',
-      level: 'avoid',
-      advice: 'Choose a pose in which you can breathe freely, without straining, instead.',
-    },
-    {
-      condition: 'heart',
-      level: 'avoid',
-      advice: 'Choose a pose in which you can breathe freely, without straining, instead.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'avoid',
-      advice: 'Choose a pose in which you can breathe freely, without straining, instead.',
-    },
     { condition: 'knee', level: 'modify', advice: 'Kneel on a folded blanket as you set up.' },
     { condition: 'lower-back', level: 'modify', advice: 'Keep your toes on the mat.' },
   ],

@@ -32,23 +32,8 @@ export default {
   counterPose: 'staff',
   defaultHoldSec: 10,
   suggestedMaxHoldSec: 30,
-  mechanics: ['full-weight-on-hands', 'lotus-legs', 'strong-abdominal-work'],
+  mechanics: ['full-weight-on-hands', 'lotus-legs', 'strong-abdominal-work', 'straining'],
   cautions: [
-    {
-      condition: 'high-blood-pressure',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
-    },
-    {
-      condition: 'heart',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
-    },
     {
       condition: 'osteoporosis',
       level: 'modify',

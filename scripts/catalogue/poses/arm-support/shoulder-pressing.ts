@@ -44,27 +44,16 @@ export default {
     'strong-abdominal-work',
     'risk-of-fall',
     'knee-folded',
+    'straining',
   ],
   advice: {
-    'lower-back':
-      'Leave this pose out while your back is sore, since it rounds the spine under load.',
     knee: 'Leave your ankles uncrossed, and come down if you feel any twist in a knee.',
   },
   cautions: [
     {
-      condition: 'high-blood-pressure',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
-    },
-    {
-      condition: 'heart',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'modify',
-      advice: 'Hold only briefly and never hold your breath. Come down if you have to strain.',
+      condition: 'lower-back',
+      level: 'avoid',
+      advice: 'Choose a pose that does not round your back under load instead.',
     },
   ],
   posture: {

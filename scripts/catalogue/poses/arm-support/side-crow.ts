@@ -42,32 +42,24 @@ export default {
     'closed-twist',
     'deep-hip-bend',
     'deep-knee-bend',
+    'straining',
   ],
-  advice: {
-    'lower-back': 'Leave out the balance, and do an easy seated twist with a long back.',
-  },
   cautions: [
     {
-      condition: 'high-blood-pressure',
+      condition: 'lower-back',
       level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
+      advice: 'Do an easy seated twist with a long back instead.',
     },
-    {
-      condition: 'heart',
-      level: 'avoid',
-      advice: 'Choose a pose that you can hold without straining or holding your breath instead.',
-    },
-    {
-      condition: 'glaucoma',
-      level: 'avoid',
-      advice: 'Choose a pose that keeps your head above your heart and needs no straining instead.',
-    },
+
     {
       condition: 'neck',
       level: 'modify',
       advice: 'Look at the mat close to your hands, and do not lift your chin.',
     },
   ],
+  advice: {
+    ankle: 'Start with a rolled blanket under your heels, and come down softly.',
+  },
   posture: {
     camera: { turn: -28, tilt: 12 },
     range: 'advanced',

@@ -44,6 +44,7 @@ export default {
     'mild-inversion',
     'risk-of-fall',
     'loaded-knee-bend',
+    'straining',
   ],
   advice: {
     knee: 'Keep your hips low, and set your back foot flat and further from your hips.',

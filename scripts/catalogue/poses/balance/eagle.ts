@@ -41,10 +41,18 @@ export default {
   advice: {
     knee: 'Cross only your ankles, with your toes on the mat and your knees barely bent.',
     shoulder: 'Cross your arms over your chest and hold your shoulders.',
-    hip: 'Keep your legs uncrossed and do only the arms, above all after a hip replacement.',
+
     balance: 'Sit on a chair with both feet down, and do only the arms.',
     pregnancy: 'Sit on a chair with both feet down, and do only the arms.',
   },
+  cautions: [
+    {
+      condition: 'hip',
+      level: 'avoid',
+      advice:
+        'Keep your legs uncrossed and do only the arms instead, above all after a hip replacement.',
+    },
+  ],
   posture: {
     camera: { turn: -34, tilt: 6 },
     range: 'advanced',

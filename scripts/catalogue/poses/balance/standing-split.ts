@@ -50,6 +50,18 @@ export default {
     heart:
       'Rest both hands on the seat of a sturdy chair, keep your head above your heart and lift your leg only a little.',
   },
+  cautions: [
+    {
+      condition: 'shoulder',
+      level: 'modify',
+      advice: 'Rest your hands lightly on blocks or a chair, without leaning on your arms.',
+    },
+    {
+      condition: 'wrist',
+      level: 'modify',
+      advice: 'Rest your fingertips on blocks, and carry your weight in your standing leg.',
+    },
+  ],
   posture: {
     camera: { turn: -80, tilt: 6 },
     range: 'advanced',

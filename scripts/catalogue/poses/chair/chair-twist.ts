@@ -5,6 +5,7 @@ export default {
   nameEnglish: 'Chair Twist',
   nameSanskrit: 'Chair Bharadvajasana',
   aliases: [
+    'twist',
     'seated chair twist',
     'desk twist',
     'office twist',

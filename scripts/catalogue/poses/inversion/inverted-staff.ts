@@ -48,8 +48,14 @@ export default {
     'arms-loaded-overhead',
     'deep-backbend',
     'full-weight-on-hands',
+    'risk-of-fall',
   ],
   cautions: [
+    {
+      condition: 'knee',
+      level: 'modify',
+      advice: 'Set your feet further from your hips, and keep your knees in line with your toes.',
+    },
     {
       condition: 'hip',
       level: 'modify',

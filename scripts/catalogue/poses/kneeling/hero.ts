@@ -50,7 +50,7 @@ export default {
   startsFrom: 'thunderbolt',
   counterPose: 'downward-dog',
   defaultHoldSec: 30,
-  suggestedMaxHoldSec: 120,
+  suggestedMaxHoldSec: 60,
   mechanics: ['deep-knee-bend'],
   advice: {
     knee: 'Sit tall on a chair with your feet flat on the floor instead.',

@@ -10,7 +10,6 @@ export default {
     'one-legged pigeon',
     'swan',
     'eka pada rajakapotasana',
-    'hip opener',
   ],
   difficulty: 'intermediate',
   family: 'kneeling',
@@ -61,8 +60,8 @@ export default {
   },
   startsFrom: 'table-top',
   counterPose: 'downward-dog',
-  defaultHoldSec: 40,
-  suggestedMaxHoldSec: 120,
+  defaultHoldSec: 30,
+  suggestedMaxHoldSec: 90,
   mechanics: ['lotus-legs', 'extreme-hip-range', 'gentle-backbend'],
   advice: {
     knee: 'Lie on your back and gently draw one thigh towards the opposite shoulder instead.',

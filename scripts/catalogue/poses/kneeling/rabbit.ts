@@ -41,12 +41,17 @@ export default {
   ],
   advice: {
     shoulder: 'Put your palms on the mat beside your head instead of holding your heels.',
-    'lower-back': "Rest in Child's Pose with your chest on a bolster instead of curling tightly.",
+
     'high-blood-pressure':
       'Keep your hips down, and rest your head on a bolster level with your heart.',
     heart: 'Keep your hips down, and rest your head on a bolster level with your heart.',
   },
   cautions: [
+    {
+      condition: 'lower-back',
+      level: 'avoid',
+      advice: "Rest in Child's Pose with your chest on a bolster instead.",
+    },
     {
       condition: 'pregnancy',
       level: 'avoid',

@@ -54,6 +54,13 @@ export default {
       'Slide your arm through only part way, and keep your head level with your heart.',
     heart: 'Slide your arm through only part way, and keep your head level with your heart.',
   },
+  cautions: [
+    {
+      condition: 'wrist',
+      level: 'modify',
+      advice: 'Rest on the forearm of your supporting arm rather than on its hand.',
+    },
+  ],
   posture: {
     camera: { turn: 52, tilt: 14 },
     pelvis: { up: 'forward 32 down', front: 'down 12 left' },

@@ -52,7 +52,7 @@ export default {
   startsFrom: 'table-top',
   counterPose: 'table-top',
   defaultHoldSec: 30,
-  suggestedMaxHoldSec: 180,
+  suggestedMaxHoldSec: 120,
   mechanics: ['deep-knee-bend'],
   advice: {
     knee: 'Sit tall on a chair with your feet flat on the floor instead.',

@@ -33,7 +33,7 @@ export default {
   startsFrom: 'full-body-stretch',
   counterPose: 'knees-to-chest',
   defaultHoldSec: 45,
-  suggestedMaxHoldSec: 180,
+  suggestedMaxHoldSec: 120,
   mechanics: ['lying-on-back', 'side-bend', 'arms-overhead'],
   advice: {
     shoulder: 'Rest your hands on your belly, and curve only your trunk and legs.',

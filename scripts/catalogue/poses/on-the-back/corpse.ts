@@ -5,6 +5,7 @@ export default {
   nameEnglish: 'Corpse',
   nameSanskrit: 'Savasana',
   aliases: [
+    'yoga nidra',
     'shavasana',
     'shavasan',
     'final relaxation',

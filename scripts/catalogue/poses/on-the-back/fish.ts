@@ -50,9 +50,10 @@ export default {
     'weight-on-head-or-neck',
     'gentle-backbend',
     'weight-on-forearms',
-    'mild-inversion',
+    'head-below-heart',
   ],
   advice: {
+    heart: 'Lie back along a bolster, with your head higher than your chest.',
     neck: 'Lie back along a bolster that supports your head, without tipping it back, instead.',
   },
   cautions: [

@@ -32,8 +32,8 @@ export default {
   },
   startsFrom: 'hero',
   counterPose: 'downward-dog',
-  defaultHoldSec: 30,
-  suggestedMaxHoldSec: 120,
+  defaultHoldSec: 20,
+  suggestedMaxHoldSec: 60,
   mechanics: ['lying-on-back', 'deep-knee-bend', 'deep-backbend'],
   cautions: [
     {

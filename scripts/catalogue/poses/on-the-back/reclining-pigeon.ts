@@ -5,6 +5,8 @@ export default {
   nameEnglish: 'Reclining Pigeon',
   nameSanskrit: 'Supta Kapotasana',
   aliases: [
+    'pigeon',
+    'hip opener',
     'figure four',
     'figure 4',
     'reclined pigeon',

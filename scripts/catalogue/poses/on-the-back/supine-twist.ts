@@ -5,6 +5,7 @@ export default {
   nameEnglish: 'Supine Twist',
   nameSanskrit: 'Supta Matsyendrasana',
   aliases: [
+    'twist',
     'reclining twist',
     'reclined twist',
     'lying twist',
@@ -55,7 +56,7 @@ export default {
   startsFrom: 'constructive-rest',
   counterPose: 'knees-to-chest',
   defaultHoldSec: 45,
-  suggestedMaxHoldSec: 180,
+  suggestedMaxHoldSec: 120,
   mechanics: ['lying-on-back', 'gentle-twist', 'neck-turned-or-tipped'],
   advice: {
     'lower-back': 'Keep your feet on the mat, and lower your knees only part way, onto a bolster.',

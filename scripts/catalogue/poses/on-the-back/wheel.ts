@@ -11,7 +11,6 @@ export default {
     'upward facing bow',
     'full wheel',
     'full bridge',
-    'backbend',
   ],
   difficulty: 'advanced',
   family: 'on-the-back',

@@ -43,6 +43,7 @@ export default {
     'weight-on-head-or-neck',
     'arms-bound',
     'mild-inversion',
+    'straining',
   ],
   cautions: [
     {

@@ -2,9 +2,9 @@ import type { PoseSource } from '@/scripts/catalogue/source';
 
 export default {
   id: 'frog',
-  nameEnglish: 'Frog',
+  nameEnglish: 'Full Frog',
   nameSanskrit: 'Bhekasana',
-  aliases: ['bhekasan', 'full frog', 'prone frog'],
+  aliases: ['bhekasan', 'prone frog'],
   difficulty: 'advanced',
   family: 'on-the-front',
   bodyAreas: ['thighs', 'chest', 'back', 'shoulders', 'feet'],

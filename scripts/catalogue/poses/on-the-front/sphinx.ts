@@ -4,7 +4,7 @@ export default {
   id: 'sphinx',
   nameEnglish: 'Sphinx',
   nameSanskrit: 'Salamba Bhujangasana',
-  aliases: ['supported cobra', 'forearm cobra', 'sphynx'],
+  aliases: ['backbend', 'supported cobra', 'forearm cobra', 'sphynx'],
   difficulty: 'beginner',
   family: 'on-the-front',
   bodyAreas: ['back', 'chest'],

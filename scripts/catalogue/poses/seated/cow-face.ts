@@ -66,9 +66,13 @@ export default {
   advice: {
     shoulder:
       'Hold a strap with your hands far apart, or leave out the arms and rest your hands on your knee.',
-    knee: 'Sit on a chair with your feet flat, and do only the arms.',
   },
   cautions: [
+    {
+      condition: 'knee',
+      level: 'avoid',
+      advice: 'Sit on a chair with your feet flat, and do only the arms instead.',
+    },
     {
       condition: 'hip',
       level: 'avoid',

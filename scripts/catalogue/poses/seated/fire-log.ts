@@ -4,7 +4,7 @@ export default {
   id: 'fire-log',
   nameEnglish: 'Fire Log',
   nameSanskrit: 'Agnistambhasana',
-  aliases: ['double pigeon', 'ankle to knee', 'square pose', 'firelog', 'box pose'],
+  aliases: ['double pigeon', 'ankle to knee', 'square pose', 'firelog'],
   difficulty: 'intermediate',
   family: 'seated',
   bodyAreas: ['hips', 'thighs'],
@@ -32,7 +32,7 @@ export default {
   startsFrom: 'easy-pose',
   counterPose: 'staff',
   defaultHoldSec: 30,
-  suggestedMaxHoldSec: 120,
+  suggestedMaxHoldSec: 60,
   mechanics: ['lotus-legs'],
   advice: {
     hip: 'Sit on a chair with your feet flat and your legs uncrossed instead.',

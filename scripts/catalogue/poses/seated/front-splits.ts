@@ -4,7 +4,7 @@ export default {
   id: 'front-splits',
   nameEnglish: 'Front Splits',
   nameSanskrit: 'Hanumanasana',
-  aliases: ['splits', 'monkey pose', 'monkey', 'hanuman', 'full splits', 'hanumanasan'],
+  aliases: ['monkey pose', 'monkey', 'hanuman', 'full splits', 'hanumanasan'],
   difficulty: 'advanced',
   family: 'seated',
   bodyAreas: ['hamstrings', 'hips', 'thighs'],

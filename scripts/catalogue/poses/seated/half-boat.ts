@@ -35,6 +35,16 @@ export default {
   mechanics: ['strong-abdominal-work'],
   cautions: [
     {
+      condition: 'high-blood-pressure',
+      level: 'modify',
+      advice: 'Keep your toes on the mat and the hold short, and never hold your breath.',
+    },
+    {
+      condition: 'heart',
+      level: 'modify',
+      advice: 'Keep your toes on the mat and the hold short, and never hold your breath.',
+    },
+    {
       condition: 'lower-back',
       level: 'modify',
       advice: 'Keep your feet on the mat, hold your thighs and lean back only a little.',

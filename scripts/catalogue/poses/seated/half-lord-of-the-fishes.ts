@@ -4,13 +4,7 @@ export default {
   id: 'half-lord-of-the-fishes',
   nameEnglish: 'Half Lord of the Fishes',
   nameSanskrit: 'Ardha Matsyendrasana',
-  aliases: [
-    'ardha matsyendrasana i',
-    'matsyendrasana',
-    'half spinal twist',
-    'seated twist',
-    'ardha matsyendrasan',
-  ],
+  aliases: ['ardha matsyendrasana i', 'matsyendrasana', 'half spinal twist', 'ardha matsyendrasan'],
   difficulty: 'intermediate',
   family: 'seated',
   bodyAreas: ['back', 'hips', 'shoulders'],
@@ -70,7 +64,7 @@ export default {
     'neck-turned-or-tipped',
   ],
   advice: {
-    knee: 'Keep your left leg straight, and bend your right knee only as far as is comfortable.',
+    knee: 'Keep your lower leg straight, and bend your top knee only as far as is comfortable.',
   },
   posture: {
     camera: { turn: -55, tilt: 12 },

@@ -73,9 +73,10 @@ export default {
   suggestedMaxHoldSec: 90,
   mechanics: ['rounded-forward-fold', 'knees-out', 'deep-hip-bend'],
   advice: {
-    knee: 'Bend your right knee less, with the foot beside your left calf, and put a cushion under that thigh.',
     'lower-back':
-      'Use a strap, soften your left knee and stay nearly upright. Stop if pain runs down a leg.',
+      'Use a strap, soften your straight knee and stay nearly upright. Stop if pain runs down a leg.',
+    knee: 'Bend your folded knee less, with the foot beside your other calf, and put a cushion under that thigh.',
+
     osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
   },
   posture: {

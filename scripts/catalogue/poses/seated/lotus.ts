@@ -35,7 +35,7 @@ export default {
   startsFrom: 'half-lotus',
   counterPose: 'staff',
   defaultHoldSec: 30,
-  suggestedMaxHoldSec: 180,
+  suggestedMaxHoldSec: 90,
   mechanics: ['lotus-legs'],
   advice: {
     knee: 'Sit on a chair with your feet flat, or with your legs loosely crossed if that is comfortable, instead.',

@@ -23,7 +23,7 @@ export default {
     'Reach your right arm forward inside the knee, until your shoulder passes your shin.',
     'Turn the thumb down, and wrap the arm round the front of your shin and behind you.',
     'Take your left arm behind your back, and hook your fingers together.',
-    'Breathe in to lengthen. Breathe out and fold over your left leg.',
+    'Breathe in to lengthen. Breathe out, fold over your left leg and keep breathing.',
     'To come out, sit up on a breath in, release your hands and straighten your right leg.',
   ],
   cue: 'Press your right foot down and reach your chest forward.',

@@ -5,6 +5,7 @@ export default {
   nameEnglish: 'Simple Seated Twist',
   nameSanskrit: 'Vakrasana',
   aliases: [
+    'seated twist',
     'seated spinal twist',
     'sitting twist',
     'half twist',
@@ -44,7 +45,7 @@ export default {
   suggestedMaxHoldSec: 60,
   mechanics: ['gentle-twist', 'neck-turned-or-tipped', 'deep-hip-bend'],
   advice: {
-    pregnancy: 'Turn to the left, away from your raised knee, so that your belly has room.',
+    pregnancy: 'Turn the other way, away from your raised knee, so that your belly has room.',
   },
   posture: {
     camera: { turn: -52, tilt: 12 },

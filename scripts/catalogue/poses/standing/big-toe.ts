@@ -16,7 +16,7 @@ export default {
     'Breathe out and fold forward from your hips, bending your knees as much as you need.',
     'Hook your first two fingers round each big toe, and close the hold with your thumb.',
     'Breathe in, straighten your arms and lengthen your back.',
-    'Breathe out and fold, bending your elbows out to the sides. Ease your legs towards straight and let your head hang.',
+    'Breathe out and fold, bending your elbows out to the sides. Ease your legs towards straight, let your head hang and keep breathing.',
     'Let go of your toes, bend your knees and rise slowly as you breathe in.',
   ],
   cue: 'Hips high, elbows wide, neck loose.',

@@ -57,7 +57,7 @@ export default {
   counterPose: 'five-pointed-star',
   defaultHoldSec: 30,
   suggestedMaxHoldSec: 60,
-  mechanics: ['loaded-knee-bend', 'side-bend', 'arms-overhead'],
+  mechanics: ['loaded-knee-bend', 'side-bend', 'arms-overhead', 'unsteady-stance'],
   advice: {
     knee: 'Bend your front knee only a little, or rest that thigh on the seat of a chair.',
     shoulder: 'Keep your top hand on your hip.',

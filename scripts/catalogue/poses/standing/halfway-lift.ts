@@ -18,12 +18,12 @@ export default {
   imageDescription:
     'A person stands tipped forward from the hips with a flat back, hands on their shins and eyes looking down.',
   steps: [
-    'Stand with your feet hip-width apart, soften your knees and fold forward from your hips.',
+    'Stand with your feet hip-width apart, soften your knees and tip forward from your hips.',
     'Put your hands on your shins, just below your knees.',
     'Breathe in, straighten your arms and lift your chest until your back is flat.',
     'Look at the floor a little ahead of your feet, so that your neck stays long.',
     'Breathe evenly, reaching the top of your head away from your hips.',
-    'Breathe out to fold again, or bring your hands to your thighs and stand up slowly.',
+    'Bring your hands to your thighs, and stand up slowly as you breathe in.',
   ],
   cue: 'Long, flat back, with your eyes on the floor.',
   benefits: [

@@ -44,6 +44,7 @@ export default {
     'risk-of-fall',
   ],
   advice: {
+    ankle: 'Put a rolled blanket under your heels, and sit on a block.',
     balance: 'Sit tall on a chair and turn a little, without using your arms, instead.',
     osteoporosis: 'Sit tall on a chair and turn a little, without using your arms, instead.',
   },

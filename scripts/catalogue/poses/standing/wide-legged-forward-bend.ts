@@ -65,6 +65,16 @@ export default {
   },
   cautions: [
     {
+      condition: 'shoulder',
+      level: 'modify',
+      advice: 'Rest your hands lightly on blocks or a chair, without leaning on your arms.',
+    },
+    {
+      condition: 'wrist',
+      level: 'modify',
+      advice: 'Rest your fingertips on blocks, and carry your weight in your legs.',
+    },
+    {
       condition: 'balance',
       level: 'modify',
       advice: 'Keep your hands on a sturdy chair, and pause halfway as you come up.',
