@@ -10,7 +10,7 @@ import {
 } from '../render/field';
 import { boundsOfPoints, colourOf, plain, type Part } from '../render/part';
 import { dot, pointToWorld, scale, type Frame } from '../vector';
-import { BUTTOCK, SHOULDER_SLOPE, capsule, neckOf, placed } from './anatomy';
+import { BUTTOCK, SHOULDER_SLOPE, capsule, limbSlices, neckOf, placed } from './anatomy';
 import type { Appearance } from './appearance';
 import { SIDES, type Skeleton } from './bones';
 import { SHEEN, boneField } from './limbs';
@@ -95,23 +95,30 @@ export function shirtPart(skeleton: Skeleton, { build, top, skin }: Appearance):
     const slope = capsuleField(placed(collar, SHOULDER_SLOPE, side));
     // The muscles from the ribs to the arm, which fill the armpit as the arm rises.
     const raised = smoothstep(0.2, -0.9, dot(upperArm.y, trunk.chest.y));
-    const ribs = placed(trunk.chest, capsule([7.5 + 1.2 * raised, 5, -1.5], 5), side).from;
+    const ribs = placed(
+      trunk.chest,
+      capsule([7.5 + 0.3 * raised, 5 - 4 * raised, -1.5], 5),
+      side
+    ).from;
+    const [[, girth]] = limbSlices('upperArm', build);
     const armpit = capsuleField(
-      capsule(ribs, 6, pointToWorld(upperArm, [0, -2 - 6 * raised, 0]), 2.4 + 1.3 * raised)
+      capsule(ribs, 6, pointToWorld(upperArm, [0, -2 - raised, 0]), 2.4 + (girth - 2.4) * raised)
     );
-    const girdle: Field = (x, y, z) => melt(slope(x, y, z) - 0.3, armpit(x, y, z), 5);
-    return { sleeve, girdle, fromJoint: distanceFrom(upperArm) };
+    // A raised arm runs on in line with these muscles, where a wide fillet would swell to a knob.
+    const fillet = 5 - 3.6 * raised;
+    const girdle: Field = (x, y, z) => melt(slope(x, y, z) - 0.3, armpit(x, y, z), 5 - 2 * raised);
+    return { sleeve, girdle, fillet, fromJoint: distanceFrom(upperArm) };
   });
   const joined = (
     body: number,
-    { sleeve, fromJoint }: typeof left,
+    { sleeve, fillet, fromJoint }: typeof left,
     x: number,
     y: number,
     z: number
   ): number => {
     const away = fromJoint(x, y, z);
     if (away > 30) return body;
-    return melt(body, sleeve(x, y, z), 5 * smoothstep(16, 4, away));
+    return melt(body, sleeve(x, y, z), fillet * smoothstep(16, 4, away));
   };
   const [cloth, bare] = [colourOf(top), colourOf(skin)];
   const band = scale(cloth, 0.93);

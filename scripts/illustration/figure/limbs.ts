@@ -52,7 +52,7 @@ export function armParts(limbs: Limbs, hand: Capsule[], { build, skin }: Appeara
   const arm = hinged(limbs, 'upperArm', 'forearm', build);
   const aboveWrist = inFrame(forearm, (_x, y) => y + 25.5);
   const upArm = inFrame(upperArm, (_x, y) => y);
-  const skinned = { paint: plain(skin), sheen: SHEEN.skin };
+  const skinned = { paint: plain(skin), sheen: SHEEN.skin, limb: 'arm' as const };
   // The arm and the hand overlap above the wrist, where each sinks under the other's surface.
   return [
     {
@@ -102,6 +102,7 @@ export function legParts(limbs: Limbs, side: Side, { build, skin, bottoms }: App
       detail: 0.65,
       paint: plain(bottoms),
       sheen: SHEEN.leggings,
+      limb: `${side} leg`,
     },
     {
       field: (x, y, z) => {

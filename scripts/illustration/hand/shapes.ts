@@ -61,13 +61,16 @@ function capsulesOf(shape: HandShapeName): Capsule[] {
   return capsules;
 }
 
+/** The frame that carries hand space into the world, from the skeleton's hand bone. */
+export const handSpace = (wrist: Frame, side: Side): Frame => ({
+  origin: wrist.origin,
+  x: wrist.z,
+  y: scale(wrist.y, -1),
+  z: scale(wrist.x, side === 'left' ? -1 : 1),
+});
+
 /** Nine capsules of palm, then three for each digit from thumb to little finger, in world space. */
 export function handCapsules(wrist: Frame, side: Side, shape: HandShapeName): Capsule[] {
-  const frame: Frame = {
-    origin: wrist.origin,
-    x: wrist.z,
-    y: scale(wrist.y, -1),
-    z: scale(wrist.x, side === 'left' ? -1 : 1),
-  };
+  const frame = handSpace(wrist, side);
   return capsulesOf(shape).map((local) => placed(frame, local));
 }

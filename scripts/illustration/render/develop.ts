@@ -14,6 +14,7 @@ const FULL_SIZE = 500;
 const CONTOUR_DARKNESS = 0.3;
 /** How much deeper a colour's hue grows in shade, so that skin turns warm and not grey. */
 const SHADE_RICHNESS = 0.42;
+const LEG_SIGN = { arm: 0, 'left leg': 1, 'right leg': -1 };
 
 /** From 0 to 1: how sharply the surface drops away within `reach` samples. */
 function contourAt({ depth, size }: Raster, at: number, reach: number, jump: number): number {
@@ -45,6 +46,21 @@ export function develop(
   const pixels = new Uint8ClampedArray(size * size * 4);
   const sum = new Float64Array(4);
 
+  const legOf = [0, ...meshes.map(({ part }) => LEG_SIGN[part.limb ?? 'arm'])];
+
+  /** Legs that touch have no drop in depth between them, so their meeting is outlined too. */
+  function meetsOtherLeg(at: number): boolean {
+    const other = -legOf[raster.owner[at]];
+    const down = reach * raster.size;
+    return (
+      other !== 0 &&
+      (legOf[raster.owner[at - reach]] === other ||
+        legOf[raster.owner[at + reach]] === other ||
+        legOf[raster.owner[at - down]] === other ||
+        legOf[raster.owner[at + down]] === other)
+    );
+  }
+
   function addSample(column: number, row: number): void {
     const at = column + row * raster.size;
     if (raster.owner[at] === 0) return;
@@ -57,7 +73,8 @@ export function develop(
     const z = origin[2] + u * right[2] + v * up[2] + w * toward[2];
     const colour = part.paint(x, y, z);
     const opacity = part.opacity?.(x, y, z) ?? 1;
-    const contour = part.role ? 0 : contourAt(raster, at, reach, view.span / 170);
+    const edge = part.role ? 0 : contourAt(raster, at, reach, view.span / 170);
+    const contour = max(edge, meetsOtherLeg(at) ? 0.8 : 0);
     const light = raster.light[at] * (1 - CONTOUR_DARKNESS * contour);
     const gleam = raster.gleam[at] * (1 - contour);
     const richness = SHADE_RICHNESS * max(0, 1 - light);

@@ -1,10 +1,12 @@
 import type { Appearance } from '../figure/appearance';
 import { bodyParts } from '../figure/body';
 import type { Side, Skeleton } from '../figure/bones';
+import { clasped } from '../hand/clasp';
 import type { Camera, Picture } from '../picture';
 import type { Capsule } from '../solid';
 import { clamp } from '../vector';
 import { develop } from './develop';
+import { withFarLegShaded } from './farLeg';
 import { meshOf, type Mesh } from './mesh';
 import type { Part } from './part';
 import { fieldOfProp, type Prop } from './props';
@@ -30,8 +32,9 @@ export function drawFigure(
   const coarseness = clamp(FULL_SIZE / size, 1, 1.9);
   const mesh = (part: Part): Mesh => meshOf(part, part.detail * coarseness);
   const walls = props.filter((prop) => prop.kind === 'wall');
+  const body = bodyParts(skeleton, clasped(hands, skeleton), appearance, props.map(fieldOfProp));
   const solids = [
-    ...bodyParts(skeleton, hands, appearance, props.map(fieldOfProp)),
+    ...withFarLegShaded(body, skeleton, camera),
     ...props.filter((prop) => prop.kind !== 'wall').map(partOfProp),
   ].map(mesh);
   const mat = partOfMat(solids, walls, camera);

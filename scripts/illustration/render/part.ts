@@ -20,6 +20,8 @@ export interface Part {
   /** The strength of highlights, from 0 (matt) to 1. */
   sheen: number;
   opacity?: (x: number, y: number, z: number) => number;
+  /** Set on arms, which may lie off the mat, and on the leggings of each leg. */
+  limb?: 'arm' | 'left leg' | 'right leg';
   /** Scenery casts no shadow and has no contour; a backdrop also never hides another part. */
   role?: 'scenery' | 'backdrop';
 }

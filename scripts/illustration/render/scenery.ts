@@ -10,10 +10,22 @@ import { cameraFrame, extentAlong } from './view';
 type Wall = Extract<Prop, { kind: 'wall' }>;
 type Range = [low: number, high: number];
 
-const MAT = { colour: '#BFD3F6', thickness: 1.6, width: 56, shortest: 84, border: 7 };
+const MAT = {
+  colour: '#BFD3F6',
+  thickness: 1.6,
+  width: 56,
+  widest: 100,
+  underSpreadArms: 66,
+  shortest: 84,
+  border: 7,
+};
 const WALL = { colour: '#D9E1EE', thickness: 5, lowest: 70, reach: 18 };
-/** Whatever is below this height must have mat under it. */
+/** Whatever is below this height has mat under it, except arms spread wide. */
 const NEAR_FLOOR = 14;
+/** The mat runs the whole length of any head, trunk or leg below this height. */
+const LOW = 60;
+
+const lengthOf = ([low, high]: Range): number => high - low;
 
 function boundsOfBox(frame: Frame, centre: Vec3, size: Vec3): Bounds {
   const corners = [0, 1, 2, 3, 4, 5, 6, 7].map((corner) => {
@@ -92,17 +104,26 @@ function upToWalls([low, high]: Range, axis: Vec3, walls: readonly Wall[]): Rang
 /** A mat under the meshes, along their longer floor axis, and ending at any wall. */
 export function partOfMat(meshes: readonly Mesh[], walls: readonly Wall[], camera: Camera): Part {
   const across = cameraFrame(camera).x;
+  const armless = meshes.filter(({ part }) => part.limb !== 'arm');
+  const below = (height: number, among: readonly Mesh[], axis: Vec3): Range => {
+    const range = extentAlong(among, axis, (_x, y) => y - height);
+    return range[1] > range[0] ? range : extentAlong(among, axis);
+  };
   const [x, z] = [WORLD.x, WORLD.z].map((axis) => {
     const whole = extentAlong(meshes, axis);
-    const low = extentAlong(meshes, axis, (_x, y) => y - NEAR_FLOOR);
-    const footprint = low[1] > low[0] ? low : whole;
+    const footprint = below(NEAR_FLOOR, meshes, axis);
+    const body = below(LOW, armless, axis);
     // A compact pose has no long axis of its own, so its mat lies across the picture.
-    const claim = Math.max(75, footprint[1] - footprint[0]) + 10 * Math.abs(dot(axis, across));
-    const long: Range = [0, 1].map((end) => (footprint[end] * 2 + whole[end]) / 3) as Range;
+    const claim = Math.max(75, lengthOf(body)) + 10 * Math.abs(dot(axis, across));
+    const [from, to] = [0, 1].map((end) => (footprint[end] * 2 + whole[end]) / 3);
+    const long: Range = [Math.min(from, body[0] + 2), Math.max(to, body[1] - 2)];
+    const overhang = Math.min(body[0] - footprint[0], footprint[1] - body[1]);
+    const armsSpread = lengthOf(footprint) > MAT.widest && overhang > 12;
+    const short = armsSpread ? widened(body, -lengthOf(body) / 2, MAT.underSpreadArms) : footprint;
     return {
       claim,
       long: upToWalls(widened(long, MAT.border, MAT.shortest), axis, walls),
-      short: upToWalls(widened(footprint, 4, MAT.width), axis, walls),
+      short: upToWalls(widened(short, 4, MAT.width), axis, walls),
     };
   });
   const [[left, right], [back, front]] = x.claim >= z.claim ? [x.long, z.short] : [x.short, z.long];
