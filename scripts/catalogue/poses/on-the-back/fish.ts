@@ -26,7 +26,7 @@ export default {
     imageDescription:
       'A person lies with legs straight and their upper back and head along a bolster, arms resting palms up.',
     posture: {
-      camera: { turn: -76, tilt: 16 },
+      camera: { turn: -70, tilt: 28 },
       pelvis: { up: 'back 40 up', front: 'up' },
       spine: { bend: -32 },
       arms: { upper: 'forward 35 out 35 down', lower: 'forward 35 out 5 down', hand: 'relaxed' },

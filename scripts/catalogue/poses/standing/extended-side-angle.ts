@@ -42,7 +42,7 @@ export default {
       rightArm: { upper: 'down 8 forward', lower: 'forward 25 left', palm: 'up', hand: 'relaxed' },
       leftArm: { upper: 'right 40 up', palm: 'down 40 right', fingers: 'right 40 up' },
       rightLeg: { upper: 'right 8 down 15 forward', lower: 'down', toes: 'right 15 forward' },
-      leftLeg: { upper: 'left 36 down 8 forward', kneecap: 'forward 25 up', toes: 'forward' },
+      leftLeg: { upper: 'left 38 down', kneecap: 'forward', toes: 'forward 15 right' },
       mat: ['sole'],
       facts: [
         { stack: 'right knee', over: 'right ankle' },

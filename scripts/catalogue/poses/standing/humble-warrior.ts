@@ -48,15 +48,15 @@ export default {
   posture: {
     camera: { turn: -74, tilt: 8 },
     range: 'advanced',
-    pelvis: { up: 'forward 2 up 10 left', front: 'down' },
+    pelvis: { up: 'forward 10 down 10 left', front: 'down' },
     spine: { bend: 38 },
     head: { bend: 12 },
-    arms: { upper: 'up 10 forward 16 in', palm: 'in', hand: 'interlaced', reach: -15 },
+    arms: { upper: 'up 20 forward 16 in', palm: 'in', hand: 'interlaced', reach: -15 },
     rightLeg: { upper: 'forward 12 down 18 out', lower: 'down', toes: 'forward 10 out' },
     leftLeg: { upper: 'down 52 back 5 out', toes: 'forward 45 left' },
     mat: ['sole'],
     facts: [
-      { bend: 'right knee', degrees: 72 },
+      { bend: 'right knee', degrees: 80 },
       { stack: 'right knee', over: 'right ankle' },
       { together: 'palm' },
     ],

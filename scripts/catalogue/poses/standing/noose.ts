@@ -49,11 +49,11 @@ export default {
     osteoporosis: 'Sit tall on a chair and turn a little, without using your arms, instead.',
   },
   posture: {
-    camera: { turn: 42, tilt: 10 },
+    camera: { turn: 32, tilt: 10 },
     range: 'advanced',
     pelvis: { up: 'up 30 forward', front: 'forward 10 right' },
     spine: { bend: 50, twist: -85 },
-    head: { twist: -25 },
+    head: { twist: -60 },
     leftArm: {
       upper: 'down 40 forward 10 right',
       lower: 'left 40 back 10 up',
