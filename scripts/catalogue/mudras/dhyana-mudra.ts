@@ -67,7 +67,7 @@ const mudra: MudraSource = {
       ['right middle tip', 'left palm'],
     ],
     marks: [['right thumb tip', 'left thumb tip']],
-    camera: { turn: 0, tilt: 16 },
+    camera: { turn: 0, tilt: 32 },
   },
 };
 

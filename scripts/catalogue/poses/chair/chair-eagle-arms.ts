@@ -49,7 +49,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -28, tilt: 6 },
+    camera: { turn: -18, tilt: 6 },
     range: 'advanced',
     leftArm: {
       upper: 'forward 45 in 3 up',
@@ -73,6 +73,7 @@ export default {
       { touch: 'left elbow', to: 'right elbow', from: 'up 45 right' },
       { place: 'right elbow', cm: 7, toward: 'left', of: 'left elbow' },
       { together: 'hand' },
+      { level: 'shoulder line' },
     ],
     props: [{ prop: 'chair', facing: 'forward', seat: ['seat'] }],
   },

@@ -81,9 +81,9 @@ export default {
   },
   posture: {
     camera: { turn: -58, tilt: 16 },
-    pelvis: { up: 'up 42 forward', front: 'forward' },
-    spine: { bend: 34, side: 4 },
-    head: { bend: 6 },
+    pelvis: { up: 'up 54 forward', front: 'forward' },
+    spine: { bend: 16, side: 4 },
+    head: { bend: -4 },
     arms: {
       upper: 'forward 40 down 16 out',
       lower: 'forward 8 in',

@@ -36,10 +36,10 @@ export default {
     imageDescription:
       'A person lies well back from a wall with a folded blanket under the head, knees bent and heels resting on the wall.',
     posture: {
-      camera: { turn: -112, tilt: 14 },
+      camera: { turn: -106, tilt: 12 },
       pelvis: { up: 'back', front: 'up' },
       head: { bend: 15 },
-      arms: { upper: 'forward 52 out', palm: 'up', hand: 'relaxed' },
+      arms: { upper: 'forward 22 out', palm: 'up', hand: 'relaxed' },
       legs: { upper: 'up 15 forward', lower: 'up 50 forward', point: 5 },
       mat: ['sacrum', 'upper back', 'back of hand'],
       props: [
@@ -67,9 +67,9 @@ export default {
       'Put a pillow under your head and nothing under your hips. Keep it short, and come down if pressure builds in your head.',
   },
   posture: {
-    camera: { turn: -112, tilt: 14 },
+    camera: { turn: -106, tilt: 12 },
     pelvis: { up: 'back', front: 'up' },
-    arms: { upper: 'forward 52 out', palm: 'up', hand: 'relaxed' },
+    arms: { upper: 'forward 22 out', palm: 'up', hand: 'relaxed' },
     legs: { upper: 'up 8 forward', point: 10 },
     mat: ['sacrum', 'upper back', 'back of head', 'back of hand'],
     props: [{ prop: 'wall', at: 'forward', touching: ['heel'] }],
