@@ -46,7 +46,7 @@ const mudra: MudraSource = {
       ['right ring', 'right thumb'],
       ['right little tip', 'right palm'],
     ],
-    camera: { turn: 40, tilt: -8 },
+    camera: { turn: 58, tilt: -8 },
   },
 };
 

@@ -57,7 +57,7 @@ const mudra: MudraSource = {
       ['right middle', 'right thumb'],
       ['right ring', 'right thumb'],
     ],
-    camera: { turn: 0, tilt: 30 },
+    camera: { turn: 0, tilt: 58 },
   },
 };
 

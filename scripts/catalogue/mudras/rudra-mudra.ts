@@ -51,7 +51,7 @@ const mudra: MudraSource = {
       ['right thumb tip', 'right ring tip'],
     ],
     marks: [['right thumb tip', 'right index tip', 'right ring tip']],
-    camera: { turn: -22, tilt: 10 },
+    camera: { turn: 8, tilt: 8 },
   },
 };
 

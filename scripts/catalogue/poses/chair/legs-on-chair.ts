@@ -46,10 +46,10 @@ export default {
       'Raise your head on a folded blanket, keep the rest short and come out slowly if pressure builds in your head.',
   },
   posture: {
-    camera: { turn: -98, tilt: 14 },
+    camera: { turn: -108, tilt: 18 },
     pelvis: { up: 'back', front: 'up' },
     arms: { upper: 'forward 32 out', palm: 'up', hand: 'relaxed' },
-    legs: { upper: 'up 12 forward', lower: 'forward', point: 20 },
+    legs: { upper: 'up 12 forward', lower: 'forward', point: 8 },
     mat: ['sacrum', 'upper back', 'back of head', 'back of hand'],
     facts: [{ level: 'shin' }],
     props: [

@@ -60,7 +60,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -100, tilt: 8 },
+    camera: { turn: -112, tilt: 14 },
     range: 'advanced',
     pelvis: { up: 'back 15 up', front: 'up' },
     spine: { bend: -112 },

@@ -72,16 +72,17 @@ export default {
   posture: {
     camera: { turn: -68, tilt: 14 },
     range: 'advanced',
-    pelvis: { up: 'forward 8 up', front: 'down' },
+    pelvis: { up: 'forward 12 up', front: 'down' },
     spine: { bend: 3 },
     head: { gaze: 'down 30 forward' },
     arms: { upper: 'down', lower: 'forward', fingers: 'forward', palm: 'down' },
-    rightLeg: { upper: 'forward 28 out 18 up', lower: 'down', toes: 'forward 15 out' },
-    leftLeg: { upper: 'back 8 down', toes: 'down' },
+    rightLeg: { upper: 'forward 24 out 20 up', lower: 'down', toes: 'forward 15 out' },
+    leftLeg: { upper: 'back 12 down', toes: 'down' },
     mat: ['forearm', 'palm', 'right sole', 'left ball of foot'],
     facts: [
       { stack: 'right knee', over: 'right ankle' },
       { stack: 'shoulder', over: 'elbow' },
+      { place: 'right elbow', cm: 6, toward: 'forward', of: 'right ankle' },
     ],
   },
 } satisfies PoseSource;

@@ -39,11 +39,11 @@ export default {
     imageDescription:
       'A person sits on a folded blanket with legs apart, leaning forward a little with each hand on a block.',
     posture: {
-      camera: { turn: -18, tilt: 16 },
+      camera: { turn: -20, tilt: 22 },
       pelvis: { up: 'up 22 forward', front: 'forward' },
       head: { gaze: 'forward 15 down' },
       arms: { upper: 'down 28 forward', fingers: 'forward', palm: 'down' },
-      legs: { upper: 'forward 45 out 7 down', toes: 'up', kneecap: 'up' },
+      legs: { upper: 'forward 35 out 7 down', toes: 'up', kneecap: 'up' },
       mat: ['heel'],
       props: [
         { prop: 'block', under: 'palm', height: 'medium' },

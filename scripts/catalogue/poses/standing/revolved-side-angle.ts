@@ -54,7 +54,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -58, tilt: 10 },
+    camera: { turn: -68, tilt: 9 },
     range: 'advanced',
     pelvis: { up: 'forward 22 up', front: 'down 22 forward 10 right' },
     spine: { bend: 10, twist: -78, side: -10 },
