@@ -54,7 +54,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -34, tilt: 6 },
+    camera: { turn: -25, tilt: 6 },
     range: 'advanced',
     pelvis: { up: 'up 30 forward', front: 'forward' },
     spine: { bend: -20 },
@@ -79,6 +79,7 @@ export default {
       { touch: 'right top of foot', to: 'left calf' },
       { touch: 'left elbow', to: 'right elbow', from: 'up 45 right' },
       { together: 'hand' },
+      { place: 'right elbow', cm: 5, toward: 'left', of: 'left elbow' },
       { aim: 'left foot', along: 'forward' },
       { bend: 'left knee', degrees: 74 },
       { place: 'left knee', cm: 5, toward: 'right', of: 'left ankle' },

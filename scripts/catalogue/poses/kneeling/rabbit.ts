@@ -63,10 +63,13 @@ export default {
     range: 'advanced',
     pelvis: { up: 'forward 10 up', front: 'down' },
     spine: { bend: 98 },
-    head: { bend: 30 },
+    head: { bend: 48 },
     arms: { upper: 'back 15 down 8 out', palm: 'in', hand: 'cupped' },
-    legs: { upper: 'down 20 forward', lower: 'back' },
+    legs: { upper: 'down 10 forward', lower: 'back' },
     mat: ['shin', 'crown'],
-    facts: [{ touch: 'palm', to: 'heel' }],
+    facts: [
+      { touch: 'palm', to: 'heel' },
+      { place: 'forehead', cm: 12, toward: 'forward', of: 'knee' },
+    ],
   },
 } satisfies PoseSource;

@@ -53,7 +53,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -50, tilt: 40 },
+    camera: { turn: -62, tilt: 30 },
     pelvis: { up: 'back 15 down', front: 'up' },
     spine: { bend: 16 },
     head: { gaze: 'up' },

@@ -34,13 +34,14 @@ export default {
     posture: {
       camera: { turn: -74, tilt: 12 },
       pelvis: { up: 'forward 6 up', front: 'down' },
-      spine: { bend: -22 },
+      spine: { bend: -34 },
       head: { gaze: 'forward 25 down' },
-      arms: { upper: 'down 50 forward 10 out', lower: 'forward', fingers: 'forward' },
+      arms: { upper: 'forward 20 down 18 out', lower: 'forward 30 down', fingers: 'forward' },
       legs: { upper: 'back 4 down', toes: 'back' },
       mat: ['front of pelvis', 'top of foot', 'palm'],
+      facts: [{ aim: 'trunk', along: 'forward 35 up' }],
       props: [
-        { prop: 'bolster', under: ['chest'], across: true, shift: { cm: 1, toward: 'forward' } },
+        { prop: 'bolster', under: ['chest'], across: true, shift: { cm: 8, toward: 'forward' } },
       ],
     },
   },

@@ -44,7 +44,7 @@ export default {
     hip: 'Sit on a chair with your feet flat and your legs uncrossed instead.',
   },
   posture: {
-    camera: { turn: 0, tilt: 20 },
+    camera: { turn: 0, tilt: 22 },
     range: 'advanced',
     head: { gaze: 'forward' },
     arms: {
@@ -62,9 +62,10 @@ export default {
     leftLeg: { upper: 'forward 38 out 4 down', lower: 'in 14 back 3 down', point: 45 },
     mat: ['seat', 'left knee', 'left foot'],
     facts: [
-      { apart: 'knee', cm: 62 },
+      { apart: 'knee', cm: 54 },
       { aim: 'shoulder line', along: 'left' },
       { touch: 'right top of foot', to: 'left thigh', from: 'up' },
+      { place: 'right ankle', cm: 4, toward: 'left', of: 'left hip' },
       { touch: 'palm', to: 'knee', from: 'up 15 back' },
       { aim: 'trunk', along: 'up' },
     ],

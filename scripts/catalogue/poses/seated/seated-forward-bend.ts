@@ -73,9 +73,9 @@ export default {
   },
   posture: {
     camera: { turn: -76, tilt: 10 },
-    pelvis: { up: 'up 47 forward', front: 'forward' },
-    spine: { bend: 32 },
-    head: { bend: 10 },
+    pelvis: { up: 'up 52 forward', front: 'forward' },
+    spine: { bend: 20 },
+    head: { bend: -14 },
     arms: {
       upper: 'forward 42 down 16 out',
       lower: 'forward 8 in',

@@ -75,12 +75,15 @@ export default {
   ],
   posture: {
     camera: { turn: -78, tilt: 8 },
-    pelvis: { up: 'forward', front: 'down' },
+    pelvis: { up: 'forward 6 up', front: 'down' },
     spine: { bend: 2 },
     head: { gaze: 'down 12 forward' },
-    arms: { upper: 'down 38 back', fingers: 'down' },
+    arms: { upper: 'down 44 back', fingers: 'down' },
     legs: { upper: 'down 14 forward', lower: 'down', toes: 'forward' },
     mat: ['sole'],
-    facts: [{ touch: 'palm', to: 'front of shin' }],
+    facts: [
+      { touch: 'palm', to: 'shin', from: 'forward' },
+      { place: 'wrist', cm: 4, toward: 'down', of: 'knee' },
+    ],
   },
 } satisfies PoseSource;
