@@ -60,7 +60,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: 116, tilt: 4 },
+    camera: { turn: 126, tilt: 5 },
     range: 'advanced',
     pelvis: { up: 'forward 20 down', front: 'down' },
     spine: { bend: 22 },

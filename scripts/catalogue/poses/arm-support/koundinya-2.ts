@@ -61,13 +61,13 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -90, tilt: 15 },
+    camera: { turn: -88, tilt: 9 },
     range: 'advanced',
     pelvis: { up: 'forward 10 down', front: 'down 15 right' },
     spine: { bend: 5, twist: 12 },
     head: { gaze: 'down 50 forward' },
     arms: { upper: 'back 12 down', lower: 'down', fingers: 'forward' },
-    rightLeg: { upper: 'forward 45 right 10 down', point: 45 },
+    rightLeg: { upper: 'forward 43 right 13 down', point: 45 },
     leftLeg: { upper: 'back 20 up', point: 55 },
     mat: ['palm'],
     facts: [

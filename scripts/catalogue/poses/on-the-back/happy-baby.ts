@@ -30,7 +30,7 @@ export default {
     imageDescription:
       'A person lies on their back with knees bent and wide and feet in the air, holding a strap looped over each foot.',
     posture: {
-      camera: { turn: -66, tilt: 20 },
+      camera: { turn: -52, tilt: 26 },
       pelvis: { up: 'back 10 down', front: 'up' },
       spine: { bend: 10 },
       head: { gaze: 'up' },
@@ -40,7 +40,7 @@ export default {
         palm: 'in',
         hand: 'fist',
       },
-      legs: { upper: 'back 52 up 22 out', lower: 'up 25 forward', sole: 'up 20 forward' },
+      legs: { upper: 'back 38 up 30 out', lower: 'up 25 forward', sole: 'up 10 forward' },
       mat: ['sacrum', 'upper back', 'back of head'],
       props: [
         {

@@ -57,7 +57,7 @@ export default {
     { condition: 'ankle', level: 'modify', advice: 'Hold your shin and leave your foot relaxed.' },
   ],
   posture: {
-    camera: { turn: -80, tilt: 12 },
+    camera: { turn: -100, tilt: 14 },
     range: 'advanced',
     pelvis: { up: 'forward 8 up', front: 'down' },
     spine: { bend: -48 },
@@ -67,12 +67,12 @@ export default {
       upper: 'back 15 up 10 out',
       lower: 'down 30 back',
       palm: 'down 40 forward',
-      fingers: 'forward 40 up',
+      fingers: 'forward 30 up',
       hand: 'cupped',
       reach: -12,
     },
     leftLeg: { upper: 'back 4 down', point: 65 },
-    rightLeg: { upper: 'back 3 down 3 out', lower: 'forward 25 up 9 out', point: 60 },
+    rightLeg: { upper: 'back 3 down 3 out', lower: 'forward 36 up 9 out', point: 60 },
     mat: ['front of pelvis', 'left top of foot', 'right knee', 'left elbow', 'left palm'],
     facts: [
       { touch: 'right palm', to: 'right top of foot' },
