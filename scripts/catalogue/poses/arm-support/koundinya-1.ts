@@ -71,14 +71,14 @@ export default {
     ankle: 'Start with a rolled blanket under your heels, and come down softly.',
   },
   posture: {
-    camera: { turn: -20, tilt: 14 },
+    camera: { turn: -20, tilt: 10 },
     range: 'advanced',
     pelvis: { up: 'forward 12 down', front: 'right 25 down' },
     spine: { bend: 15, twist: 65 },
-    head: { gaze: 'down 45 forward' },
+    head: { gaze: 'down 58 forward' },
     arms: { upper: 'back 12 down', lower: 'down', fingers: 'forward' },
     leftLeg: { upper: 'right 28 forward 8 up', point: 40 },
-    rightLeg: { upper: 'back 18 up', point: 50 },
+    rightLeg: { upper: 'back 8 up', point: 50 },
     mat: ['palm'],
     facts: [
       { touch: 'left outer thigh', to: 'right upper arm', from: 'up' },

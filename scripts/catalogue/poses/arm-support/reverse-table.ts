@@ -72,13 +72,17 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -78, tilt: 10 },
+    camera: { turn: -84, tilt: 8 },
     range: 'advanced',
-    pelvis: { up: 'back 8 up', front: 'up' },
-    head: { gaze: 'up 10 forward' },
+    pelvis: { up: 'back 3 up', front: 'up' },
+    head: { gaze: 'up' },
     arms: { upper: 'down 3 back', fingers: 'forward', reach: -12 },
-    legs: { upper: 'forward 3 down', lower: 'down', toes: 'forward' },
+    legs: { upper: 'forward', lower: 'down', toes: 'forward' },
     mat: ['palm', 'sole'],
-    facts: [{ stack: 'knee', over: 'ankle' }, { inLine: ['shoulder', 'hip', 'knee'] }],
+    facts: [
+      { stack: 'knee', over: 'ankle' },
+      { inLine: ['shoulder', 'hip', 'knee'] },
+      { stack: 'shoulder', over: 'wrist' },
+    ],
   },
 } satisfies PoseSource;

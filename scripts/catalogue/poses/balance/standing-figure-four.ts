@@ -60,10 +60,11 @@ export default {
       fingers: 'up 20 forward',
     },
     leftLeg: { upper: 'down 60 forward 6 in', lower: 'down 24 back', toes: 'forward' },
-    rightLeg: { upper: 'forward 42 out 12 down', lower: 'in 5 up', point: -10 },
+    rightLeg: { upper: 'forward 42 out 12 down', lower: 'in 5 up', point: -15 },
     mat: ['left sole'],
     facts: [
-      { touch: 'right ankle', to: 'left top of knee' },
+      { touch: 'right ankle', to: 'left thigh', from: 'up' },
+      { place: 'right ankle', cm: 7, toward: 'back', of: 'left knee' },
       { together: 'palm' },
       { level: 'hip line' },
       { bend: 'left knee', degrees: 80 },

@@ -80,7 +80,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -72, tilt: 10 },
+    camera: { turn: -74, tilt: 14 },
     pelvis: { up: 'forward 22 up', front: 'down' },
     spine: { bend: 10 },
     head: { gaze: 'down 35 forward' },
@@ -90,7 +90,7 @@ export default {
       fingers: 'down 30 forward',
       hand: 'fingertips',
     },
-    rightLeg: { upper: 'forward 29 down', toes: 'up 25 forward' },
+    rightLeg: { upper: 'forward 29 down', toes: 'up 12 forward' },
     leftLeg: { upper: 'down', lower: 'back' },
     mat: ['left shin', 'right heel', 'fingertips'],
     facts: [{ stack: 'left hip', over: 'left knee' }],

@@ -65,7 +65,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -52, tilt: 16 },
+    camera: { turn: -48, tilt: 18 },
     range: 'advanced',
     arms: {
       upper: 'down 12 forward 5 out',
@@ -79,6 +79,7 @@ export default {
       { touch: 'palm', to: 'front of thigh' },
       { aim: 'trunk', along: 'up' },
       { apart: 'knee', cm: 15 },
+      { apart: 'fingertips', cm: 14 },
     ],
   },
 } satisfies PoseSource;

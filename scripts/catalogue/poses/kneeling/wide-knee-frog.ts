@@ -55,17 +55,18 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -160, tilt: 34 },
+    camera: { turn: -166, tilt: 40 },
     range: 'advanced',
-    pelvis: { up: 'forward 12 up', front: 'down' },
+    pelvis: { up: 'forward 4 up', front: 'down' },
     head: { gaze: 'down 15 forward' },
     arms: { upper: 'down', lower: 'forward', fingers: 'forward', palm: 'down' },
-    legs: { upper: 'out 26 down', lower: 'back', toes: 'out', point: 0 },
+    legs: { upper: 'out 32 down', lower: 'back', toes: 'out', point: 0 },
     mat: ['forearm', 'palm', 'knee', 'inner foot'],
     facts: [
       { stack: 'shoulder', over: 'elbow' },
       { bend: 'knee', degrees: 90 },
-      { apart: 'knee', cm: 90 },
+      { apart: 'knee', cm: 86 },
+      { place: 'knee', cm: 0, toward: 'forward', of: 'hip' },
     ],
   },
 } satisfies PoseSource;

@@ -45,9 +45,9 @@ export default {
     hip: 'Do this on a chair with your feet flat and your legs uncrossed.',
   },
   posture: {
-    camera: { turn: -22, tilt: 12 },
+    camera: { turn: -32, tilt: 14 },
     spine: { twist: -56 },
-    head: { twist: -32 },
+    head: { twist: -42 },
     leftArm: {
       upper: 'down 35 right 20 forward',
       lower: 'right 40 down 20 forward',
@@ -55,12 +55,12 @@ export default {
       hand: 'relaxed',
       reach: 18,
     },
-    rightArm: { upper: 'down 22 back 4 out', fingers: 'back 15 right' },
+    rightArm: { upper: 'down 24 back', fingers: 'back' },
     rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
     leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
     mat: ['seat', 'foot', 'right palm'],
     facts: [
-      { touch: 'left palm', to: 'right thigh', from: 'up' },
+      { touch: 'left palm', to: 'right knee', from: 'up' },
       { aim: 'trunk', along: 'up' },
       { aim: 'hip line', along: 'left' },
       { aim: 'right thigh', along: 'forward 35 right 8 up' },

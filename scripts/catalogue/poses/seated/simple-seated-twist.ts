@@ -48,12 +48,12 @@ export default {
     pregnancy: 'Turn the other way, away from your raised knee, so that your belly has room.',
   },
   posture: {
-    camera: { turn: -52, tilt: 12 },
+    camera: { turn: -34, tilt: 18 },
     spine: { twist: -50 },
     head: { twist: -55 },
     leftLeg: { upper: 'forward 3 down', toes: 'up' },
     rightLeg: { upper: 'up 42 forward', lower: 'down 25 forward', toes: 'forward' },
-    rightArm: { upper: 'down 28 back 8 out', fingers: 'back' },
+    rightArm: { upper: 'down 22 back 8 out', fingers: 'back' },
     leftArm: {
       upper: 'down 55 forward 10 in',
       lower: 'right 25 forward',
@@ -63,7 +63,8 @@ export default {
     mat: ['seat', 'left heel', 'right sole', 'right palm'],
     facts: [
       { touch: 'left palm', to: 'right knee', from: 'forward 40 right' },
-      { aim: 'trunk', along: 'up 4 back' },
+      { aim: 'trunk', along: 'up' },
+      { place: 'right ankle', cm: 17, toward: 'right', of: 'left knee' },
     ],
   },
 } satisfies PoseSource;

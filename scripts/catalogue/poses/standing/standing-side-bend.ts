@@ -56,6 +56,9 @@ export default {
     leftArm: { upper: 'up 42 right', lower: 'up 62 right', palm: 'right 60 down' },
     legs: { upper: 'down 3 right', toes: 'forward' },
     mat: ['sole'],
-    facts: [{ touch: 'right palm', to: 'hips', from: 'right' }],
+    facts: [
+      { touch: 'right palm', to: 'hips', from: 'right' },
+      { apart: 'ankle', cm: 19 },
+    ],
   },
 } satisfies PoseSource;
