@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -18,18 +18,34 @@ interface PoseFinderProps {
   testID?: string;
 }
 
+const FIRST_SCREENFUL = 6;
+
 // Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
 const placeOf = (_: Pose, index: number): string => String(index);
+
+interface SlotProps extends Pick<PoseFinderProps, 'renderPose'> {
+  pose: Pose;
+  urgent: boolean;
+}
+
+/** A row below the first screenful follows a keystroke later, and yields to the next one. */
+function Slot({ pose, urgent, renderPose }: SlotProps): ReactElement {
+  const settled = useDeferredValue(pose);
+  return renderPose(urgent ? pose : settled);
+}
 
 /** The searchable, filterable catalogue. */
 export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElement {
   const search = usePoseSearch();
   const { query, setQuery, kind, setKind, filter, setFilter, shown } = search;
   const list = useRef<FlatList<Pose>>(null);
-  const renderItem = useCallback(({ item }: { item: Pose }) => renderPose(item), [renderPose]);
   const searching = query.trim() !== '';
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  // Scrolling before the rows change spares the browser a second layout.
+  const type = (text: string): void => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setQuery(text);
+  };
 
   return (
     <>
@@ -39,15 +55,20 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
           label="Search poses and mudras"
           placeholder="English or Sanskrit name"
           value={query}
-          onChange={setQuery}
+          onChange={type}
         />
       </View>
       <FlatList
         ref={list}
         data={shown}
         keyExtractor={placeOf}
-        renderItem={renderItem}
-        initialNumToRender={6}
+        initialNumToRender={FIRST_SCREENFUL}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={30}
+        windowSize={5}
+        renderItem={({ item, index }) => (
+          <Slot pose={item} urgent={index < FIRST_SCREENFUL} renderPose={renderPose} />
+        )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={

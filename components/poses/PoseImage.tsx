@@ -28,6 +28,7 @@ export function PoseImage({ pose, size, mirrored, style }: PoseImageProps): Reac
         source={usePicture(pose.imageAsset, size)}
         accessible={described}
         accessibilityLabel={described ? pose.imageDescription : ''}
+        recyclingKey={pose.imageAsset}
         contentFit="contain"
         style={[styles.image, mirrored && styles.mirrored]}
       />

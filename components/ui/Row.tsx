@@ -9,7 +9,17 @@ interface RowProps extends ViewProps {
 }
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: RowProps): ReactElement {
-  return <View style={[styles.row, { columnGap: space[gap], rowGap: space[gap] }, wrap && styles.wrap, style]} {...rest} />;
+  return (
+    <View
+      style={[
+        styles.row,
+        { columnGap: space[gap], rowGap: space[gap] },
+        wrap && styles.wrap,
+        style,
+      ]}
+      {...rest}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -24,10 +24,16 @@ interface Entry {
   sound: string;
 }
 
+interface Spelling {
+  pose: Pose;
+  name: string;
+}
+
 const RANK = { whole: 0, start: 2, wordStarts: 4, insideWord: 6, sound: 8, none: Infinity };
+const HARDNESS_PENALTY = { beginner: 0, intermediate: 1.25, advanced: 3.25 };
 const SHORTEST_INSIDE_WORD = 3;
 const SHORTEST_GUESS = 5;
-const NEAR_MISS = { keys: ['names.joined'], threshold: 0.26, ignoreLocation: true };
+const NEAR_MISS = { keys: ['name'], threshold: 0.26, ignoreLocation: true, includeScore: true };
 const MOST_NEAR_MISSES = 6;
 
 /** The words as written and, where that differs, with "II" or "two" as a digit. */
@@ -68,13 +74,22 @@ function rankEntry(entry: Entry, queries: Phrase[], sound: string): number {
       best = Math.min(best, rankName(name, query) + name.penalty + query.penalty);
     }
   }
-  return best;
+  // Only a whole name puts a hard pose above an easy one: "shoulder" must not open on Shoulderstand.
+  return best < RANK.start ? best : best + HARDNESS_PENALTY[entry.pose.difficulty];
+}
+
+/** Fewest mistakes first and then the shortest name, so "triangel" is Triangle before its variants. */
+function nearMisses(spellings: Fuse<Spelling>, typed: string): Pose[] {
+  const found = spellings
+    .search(typed)
+    .sort((a, b) => (a.score ?? 0) - (b.score ?? 0) || a.item.name.length - b.item.name.length);
+  return [...new Set(found.map(({ item }) => item.pose))].slice(0, MOST_NEAR_MISSES);
 }
 
 /** Makes a search over these poses. Its indexes are built at the first query that needs them. */
 export function createPoseSearch(poses: readonly Pose[]): (query: string) => SearchResult {
   let entries: Entry[] | undefined;
-  let spellings: Fuse<Entry> | undefined;
+  let spellings: Fuse<Spelling> | undefined;
 
   return (query) => {
     if (query.trim() === '') return { poses, nearMiss: false };
@@ -97,8 +112,11 @@ export function createPoseSearch(poses: readonly Pose[]): (query: string) => Sea
     if (direct.length > 0 || spelling.length < SHORTEST_GUESS) {
       return { poses: direct, nearMiss: false };
     }
-    spellings ??= new Fuse(entries, NEAR_MISS);
-    const near = spellings.search(spelling, { limit: MOST_NEAR_MISSES });
-    return { poses: near.map(({ item }) => item.pose), nearMiss: near.length > 0 };
+    spellings ??= new Fuse(
+      entries.flatMap(({ pose, names }) => names.map(({ joined }) => ({ pose, name: joined }))),
+      NEAR_MISS
+    );
+    const near = nearMisses(spellings, spelling);
+    return { poses: near, nearMiss: near.length > 0 };
   };
 }
