@@ -39,11 +39,14 @@ test('a beginner pose leads only to beginner poses', () => {
 
 const NAME_LIST = fromRoot('../shared/content/pose-names.tsv');
 
-(existsSync(NAME_LIST) ? test : test.skip)('every pose on four or more public lists is here', () => {
-  const known = poses.map((pose) => pose.nameSanskrit);
-  const missing = readFileSync(NAME_LIST, 'utf8')
-    .split('\n')
-    .map((line) => line.split('\t'))
-    .filter(([sanskrit, , , , lists]) => Number(lists) >= 4 && !known.includes(sanskrit));
-  expect(missing.map(([sanskrit]) => sanskrit)).toEqual([]);
-});
+(existsSync(NAME_LIST) ? test : test.skip)(
+  'every pose on four or more public lists is here',
+  () => {
+    const known = poses.map((pose) => pose.nameSanskrit);
+    const missing = readFileSync(NAME_LIST, 'utf8')
+      .split('\n')
+      .map((line) => line.split('\t'))
+      .filter(([sanskrit, , , , lists]) => Number(lists) >= 4 && !known.includes(sanskrit));
+    expect(missing.map(([sanskrit]) => sanskrit)).toEqual([]);
+  }
+);
