@@ -33,6 +33,7 @@ export const PlansSchema: v.GenericSchema<Plan[]> = v.pipe(
       ...schedule,
       reminderOn: v.boolean(),
       items: v.array(v.object({ poseId: IdSchema, order: CountSchema, holdSec: CountSchema })),
+      courseId: v.optional(IdSchema),
       createdAt: InstantSchema,
       updatedAt: InstantSchema,
       notificationIds: v.array(v.string()),

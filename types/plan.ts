@@ -21,6 +21,8 @@ export interface PlanDraft {
   reminderTime: ClockTime;
   reminderOn: boolean;
   items: Omit<PlanItem, 'order'>[];
+  /** Set when each day's poses come from a course. `items` then holds its first day. */
+  courseId?: string;
 }
 
 /** A plan as it stood from one day until the next version's day. */

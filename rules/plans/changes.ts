@@ -32,6 +32,7 @@ export function withPlanSaved(data: UserData, id: string, draft: PlanDraft, now:
     reminderTime: draft.reminderTime,
     reminderOn: draft.reminderOn,
     items: draft.items.map(({ poseId, holdSec }, order) => ({ poseId, order, holdSec })),
+    ...(draft.courseId !== undefined && { courseId: draft.courseId }),
   };
   return withPlan(data, plan, now);
 }
@@ -43,6 +44,9 @@ export function withItemAdded(
   now: Date
 ): UserData {
   const draft = draftOf(requirePlan(data, planId));
+  if (draft.courseId !== undefined) {
+    throw new FriendlyError('Pose not added', 'A course chooses its own poses. Pick another plan.');
+  }
   return withPlanSaved(data, planId, { ...draft, items: [...draft.items, item] }, now);
 }
 

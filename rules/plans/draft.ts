@@ -13,7 +13,8 @@ export function emptyDraft(today: Day): PlanDraft {
 }
 
 export function draftOf(plan: Plan): PlanDraft {
-  const { name, startDate, endDate, weekdays, reminderTime, reminderOn } = plan;
+  const { name, startDate, endDate, weekdays, reminderTime, reminderOn, courseId } = plan;
   const items = plan.items.map(({ poseId, holdSec }) => ({ poseId, holdSec }));
-  return { name, startDate, endDate, weekdays, reminderTime, reminderOn, items };
+  const draft = { name, startDate, endDate, weekdays, reminderTime, reminderOn, items };
+  return courseId === undefined ? draft : { ...draft, courseId };
 }
