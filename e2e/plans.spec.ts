@@ -144,3 +144,19 @@ test('the animation library starts with the plan screens, not with the app', asy
   await button(page, 'Plans').click();
   await expect.poll(hasStarted).toBe(true);
 });
+
+test('a newly ticked condition leads to the plan, and a swap clears it', async ({ page }) => {
+  await fillNewPlan(page, ['Monday']);
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/plans');
+  await page.goto('/conditions');
+  await page.getByRole('checkbox', { name: /knee/i }).click();
+  await button(page, 'Show').click();
+  const link = page.getByRole('link', { name: /^Review Morning/ });
+  await expect(link).toBeInViewport();
+  await link.click();
+  await button(page, /^Swap for/).click();
+  await button(page, 'Save').click();
+  await expect(page).toHaveURL('/plans');
+  await expect(page.getByTestId('plan-row')).not.toContainText('concerns you');
+});

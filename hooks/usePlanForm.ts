@@ -1,8 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { draftOf, emptyDraft } from '@/rules/plans/draft';
-import { useToday } from '@/stores/today';
-import type { Plan, PlanDraft } from '@/types/plan';
+import type { PlanDraft } from '@/types/plan';
 import type { Pose } from '@/types/pose';
 
 export type PlanFields = Omit<PlanDraft, 'items'>;
@@ -19,7 +17,7 @@ export interface ItemActions {
   add: (poses: Pose[]) => void;
   move: (from: number, to: number) => void;
   remove: (key: string) => void;
-  setHold: (key: string, hold: string) => void;
+  change: (key: string, changes: Partial<Omit<FormItem, 'key'>>) => void;
 }
 
 interface PlanForm {
@@ -43,14 +41,8 @@ export function holdSeconds(hold: string): number {
   return /^\d+$/.test(hold.trim()) ? Number(hold) : NaN;
 }
 
-/** The editor's unsaved copy of a plan, or of a new one that may start with a pose. */
-export function usePlanForm(plan: Plan | undefined, firstPose: Pose | undefined): PlanForm {
-  const today = useToday();
-  const [initial] = useState<PlanDraft>(() => {
-    if (plan) return draftOf(plan);
-    const items = firstPose ? [{ poseId: firstPose.id, holdSec: firstPose.defaultHoldSec }] : [];
-    return { ...emptyDraft(today), items };
-  });
+/** The editor's unsaved changes to the draft that it opened with. */
+export function usePlanForm(initial: PlanDraft): PlanForm {
   const [fields, setFields] = useState<PlanFields>(initial);
   const [items, setItems] = useState(() =>
     initial.items.map(({ poseId, holdSec }) => formItem(poseId, holdSec))
@@ -73,8 +65,10 @@ export function usePlanForm(plan: Plan | undefined, firstPose: Pose | undefined)
           return moved;
         }),
       remove: (key) => setItems((current) => current.filter((item) => item.key !== key)),
-      setHold: (key, hold) =>
-        setItems((current) => current.map((item) => (item.key === key ? { ...item, hold } : item))),
+      change: (key, changes) =>
+        setItems((current) =>
+          current.map((item) => (item.key === key ? { ...item, ...changes } : item))
+        ),
     }),
     []
   );

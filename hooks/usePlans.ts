@@ -35,6 +35,8 @@ export function usePlanPeriod({ startDate, endDate }: Plan): string | undefined 
 interface PlanActions {
   /** Opens an empty editor, or says that there is no room before anything is typed. */
   startNew: (firstPose?: Pose) => void;
+  /** Opens the editor on a copy, which is stored only on Save. */
+  duplicate: (plan: Plan) => void;
   addPose: (plan: Plan, pose: Pose) => void;
   setActive: (plan: Plan, active: boolean) => void;
   remove: (plan: Plan) => void;
@@ -48,13 +50,14 @@ export function usePlanActions(): PlanActions {
   const report = async (write: Promise<void>, text: string): Promise<void> => {
     if (await attempt(write)) showToast({ text });
   };
+  const openNew = (params: { poseId?: string; copyOf?: string }): void => {
+    if (hasRoom) router.navigate({ pathname: '/plan/[id]', params: { id: 'new', ...params } });
+    else showToast({ text: TOO_MANY_PLANS, tone: 'error' });
+  };
 
   return {
-    startNew(firstPose) {
-      if (!hasRoom) return showToast({ text: TOO_MANY_PLANS, tone: 'error' });
-      const params = { id: 'new', ...(firstPose && { poseId: firstPose.id }) };
-      router.navigate({ pathname: '/plan/[id]', params });
-    },
+    startNew: (firstPose) => openNew(firstPose ? { poseId: firstPose.id } : {}),
+    duplicate: (plan) => openNew({ copyOf: plan.id }),
     addPose: (plan, pose) =>
       report(
         addPoseToPlan(plan.id, { poseId: pose.id, holdSec: pose.defaultHoldSec }),

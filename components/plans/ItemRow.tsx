@@ -4,17 +4,22 @@ import Sortable from 'react-native-sortables';
 
 import { PoseImage } from '@/components/poses/PoseImage';
 import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Row';
 import { usePose } from '@/hooks/useCatalogue';
+import { useConditions } from '@/hooks/useConditions';
 import { holdSeconds, type FormItem, type ItemActions } from '@/hooks/usePlanForm';
+import { isLongHold } from '@/rules/plans/cautions';
 import { holdError } from '@/rules/plans/validate';
+import { ownCautions } from '@/rules/poses/ownCautions';
 import { space, TOUCH_TARGET } from '@/theme';
 
 import { HoldStepper } from './HoldStepper';
+import { ItemConcern } from './ItemConcern';
 
 interface ItemRowProps {
   item: FormItem;
@@ -34,6 +39,9 @@ export const ItemRow = memo(function ItemRow({
   const pose = usePose(item.poseId);
   const name = pose?.nameEnglish ?? 'Unavailable pose';
   const error = showsErrors ? holdError(holdSeconds(item.hold)) : undefined;
+  const conditions = useConditions();
+  const concerns = pose ? ownCautions(pose, conditions) : [];
+  const setHold = (hold: string): void => actions.change(item.key, { hold });
 
   return (
     <Card testID="plan-item" outline={error ? 'error' : 'accent'} style={styles.card}>
@@ -49,7 +57,7 @@ export const ItemRow = memo(function ItemRow({
           <AppText variant="caption" color="second">
             {pose?.nameSanskrit ?? 'This pose is no longer in the catalogue.'}
           </AppText>
-          {pose !== undefined && pose.contraindications.length > 0 && (
+          {pose !== undefined && pose.cautions.length > 0 && concerns.length === 0 && (
             <IconLine icon="warning-outline" text="Has cautions" color="caution" />
           )}
         </View>
@@ -67,7 +75,7 @@ export const ItemRow = memo(function ItemRow({
           value={item.hold}
           perSide={pose?.twoSided ?? false}
           invalid={error !== undefined}
-          onChange={(hold) => actions.setHold(item.key, hold)}
+          onChange={setHold}
         />
         <Row style={styles.moves}>
           <IconButton
@@ -93,6 +101,25 @@ export const ItemRow = memo(function ItemRow({
           {error}
         </AppText>
       )}
+      {pose && isLongHold(pose, holdSeconds(item.hold)) && (
+        <View style={styles.note}>
+          <Banner
+            tone="caution"
+            icon="timer-outline"
+            text={`Hold ${name} this long?`}
+            detail={`Up to ${pose.suggestedMaxHoldSec} seconds${pose.twoSided ? ' per side' : ''} is suggested.`}
+            action={{
+              label: `Use ${pose.suggestedMaxHoldSec} seconds`,
+              onPress: () => setHold(String(pose.suggestedMaxHoldSec)),
+            }}
+          />
+        </View>
+      )}
+      {pose && concerns.length > 0 && (
+        <View style={styles.note}>
+          <ItemConcern item={item} pose={pose} cautions={concerns} actions={actions} />
+        </View>
+      )}
     </Card>
   );
 });
@@ -103,5 +130,6 @@ const styles = StyleSheet.create({
   picture: { width: 56, height: 56 },
   words: { flex: 1, paddingLeft: space.sm },
   moves: { columnGap: 0, marginLeft: 'auto' },
+  note: { paddingHorizontal: space.xs },
   error: { paddingHorizontal: space.sm },
 });

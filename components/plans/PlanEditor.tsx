@@ -9,17 +9,20 @@ import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { bodyStyles, ScrollBody } from '@/components/ui/ScrollBody';
 import { useToast } from '@/contexts/ToastContext';
-import { usePoseFinder } from '@/hooks/useCatalogue';
 import { FORM_TOP, usePlanAnchors } from '@/hooks/usePlanAnchors';
+import { usePlanCautions } from '@/hooks/usePlanCautions';
 import { holdSeconds, usePlanForm } from '@/hooks/usePlanForm';
 import { usePlanLeaveGuard } from '@/hooks/usePlanLeaveGuard';
 import { usePlanSave } from '@/hooks/usePlanSave';
+import { usePlanStart } from '@/hooks/usePlanStart';
+import { cautionLines } from '@/rules/plans/cautions';
 import { holdError, validatePlan } from '@/rules/plans/validate';
 import type { Plan } from '@/types/plan';
 import type { Pose } from '@/types/pose';
 
 import { ItemsSection } from './ItemsSection';
 import { FIELD_ORDER, PlanFieldset } from './PlanFieldset';
+import { PlanTotal } from './PlanTotal';
 
 const CAUTION_NOTICE = 'Some poses carry cautions';
 
@@ -30,18 +33,21 @@ interface PlanEditorProps {
 }
 
 export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
-  const { draft, isChanged, change, items, itemActions } = usePlanForm(plan, firstPose);
+  const { draft, isChanged, change, items, itemActions } = usePlanForm(
+    usePlanStart(plan, firstPose)
+  );
   const { save, isSaved } = usePlanSave(plan?.id);
   const leaveQuestion = usePlanLeaveGuard(isChanged && !isSaved);
   const scrollRef = useAnimatedRef<ScrollView>();
   const anchors = usePlanAnchors(scrollRef);
-  const findPose = usePoseFinder();
+  const cautions = cautionLines(usePlanCautions(draft));
   const showToast = useToast();
   const [showsErrors, setShowsErrors] = useState(false);
 
   const errors = validatePlan(draft);
   const badHold = items.find((item) => holdError(holdSeconds(item.hold)));
-  const hasCautions = items.some((item) => findPose(item.poseId)?.contraindications.length);
+  const hasCautions = cautions.length > 0;
+  const isCourse = draft.courseId !== undefined;
 
   const submit = async (): Promise<void> => {
     Keyboard.dismiss();
@@ -58,7 +64,12 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
   return (
     <Screen
       header={<PushedHeader title={plan ? 'Edit plan' : 'New plan'} parent="/plans" />}
-      footer={<Button title="Save" onPress={submit} />}
+      footer={
+        <>
+          {!isCourse && items.length > 0 && <PlanTotal items={draft.items} />}
+          <Button title="Save" onPress={submit} />
+        </>
+      }
     >
       <ScrollBody ref={scrollRef} contentContainerStyle={undefined}>
         <View ref={anchors.at(FORM_TOP)} collapsable={false} style={bodyStyles.content}>
@@ -68,19 +79,26 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
             anchors={anchors}
             onChange={change}
           />
-          <ItemsSection
-            items={items}
-            actions={itemActions}
-            error={showsErrors && !badHold ? errors.items : undefined}
-            showsErrors={showsErrors}
-            anchors={anchors}
-            scrollRef={scrollRef}
-          />
+          {isCourse ? (
+            <Banner
+              text="The course sets each day's poses"
+              detail="It adapts them to My conditions. Here you choose when to practise."
+            />
+          ) : (
+            <ItemsSection
+              items={items}
+              actions={itemActions}
+              error={showsErrors && !badHold ? errors.items : undefined}
+              showsErrors={showsErrors}
+              anchors={anchors}
+              scrollRef={scrollRef}
+            />
+          )}
           {hasCautions && (
             <Banner
               tone="caution"
               text={CAUTION_NOTICE}
-              detail="Each session shows them before the pose."
+              detail={[...cautions, 'Each session shows them before the pose.'].join('\n')}
             />
           )}
         </View>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -15,9 +16,17 @@ import { ReminderNotice } from './ReminderNotice';
 
 export function PlanListScreen(): ReactElement {
   const plans = usePlans();
-  const { startNew, setActive } = usePlanActions();
+  const { startNew, duplicate, setActive } = usePlanActions();
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const deleting = plans.find((plan) => plan.id === deletingId);
+  const toRoutines = (
+    <Button
+      title="Start from a routine"
+      icon="albums-outline"
+      variant="outlined"
+      onPress={() => router.navigate('/routines')}
+    />
+  );
 
   return (
     <GestureHandlerRootView>
@@ -41,16 +50,20 @@ export function PlanListScreen(): ReactElement {
               key={plan.id}
               plan={plan}
               onSetActive={(active) => setActive(plan, active)}
+              onDuplicate={() => duplicate(plan)}
               onDelete={() => setDeletingId(plan.id)}
             />
           ))}
-          {plans.length === 0 && (
+          {plans.length > 0 ? (
+            toRoutines
+          ) : (
             <EmptyState
               icon="calendar-outline"
               title="No plans yet"
-              sentence="Pick a few poses and the days to practise them."
+              sentence="Pick a few poses and the days to practise them, or take a ready-made routine."
             >
               <Button title="Create" icon="add" onPress={startNew} />
+              {toRoutines}
             </EmptyState>
           )}
         </ScrollBody>

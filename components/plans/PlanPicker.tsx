@@ -31,7 +31,9 @@ function describe(plan: Plan, pose: Pose): string {
 /** The "Add to plan" dialog. It closes before it acts, so that the toast is not behind it. */
 export function PlanPicker({ pose, onClose }: PlanPickerProps): ReactElement {
   const styles = useStyles();
-  const plans = usePlans();
+  const allPlans = usePlans();
+  // A course chooses its own poses.
+  const plans = allPlans.filter((plan) => plan.courseId === undefined);
   const { addPose, startNew } = usePlanActions();
   const closeAnd = (act: () => void) => (): void => {
     onClose();
@@ -45,7 +47,7 @@ export function PlanPicker({ pose, onClose }: PlanPickerProps): ReactElement {
       sentence={
         plans.length > 0
           ? `Choose a plan for ${pose.nameEnglish}.`
-          : `Start your first plan with ${pose.nameEnglish}.`
+          : `Start ${allPlans.length > 0 ? 'a' : 'your first'} plan with ${pose.nameEnglish}.`
       }
       onClose={onClose}
       buttons={

@@ -10,7 +10,9 @@ import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Toggle } from '@/components/ui/Toggle';
+import { usePlanCautions } from '@/hooks/usePlanCautions';
 import { usePlanPeriod } from '@/hooks/usePlans';
+import { concernFlag } from '@/rules/plans/cautions';
 import { formatPoseCount } from '@/rules/plans/poseCount';
 import { formatWeekdays } from '@/rules/schedule/labels';
 import { space } from '@/theme';
@@ -21,13 +23,16 @@ import { SwipeToDelete } from './SwipeToDelete';
 interface PlanRowProps {
   plan: Plan;
   onSetActive: (active: boolean) => void;
+  onDuplicate: () => void;
   onDelete: () => void;
 }
 
-export function PlanRow({ plan, onSetActive, onDelete }: PlanRowProps): ReactElement {
+export function PlanRow({ plan, onSetActive, onDuplicate, onDelete }: PlanRowProps): ReactElement {
   const period = usePlanPeriod(plan);
   const days = formatWeekdays(plan.weekdays);
-  const count = formatPoseCount(plan.items.length);
+  const isCourse = plan.courseId !== undefined;
+  const count = isCourse ? 'Course' : formatPoseCount(plan.items.length);
+  const flag = concernFlag(usePlanCautions(plan));
   const edit = (): void => router.navigate({ pathname: '/plan/[id]', params: { id: plan.id } });
 
   return (
@@ -35,7 +40,7 @@ export function PlanRow({ plan, onSetActive, onDelete }: PlanRowProps): ReactEle
       {(unlessSwiping) => (
         <Card testID="plan-row" outline={plan.active ? 'accent' : 'fieldLine'} style={styles.card}>
           <Tappable
-            label={[`Edit ${plan.name}`, days, plan.reminderTime, count, period]
+            label={[`Edit ${plan.name}`, days, plan.reminderTime, count, period, flag]
               .filter(Boolean)
               .join(', ')}
             onPress={() => unlessSwiping(edit)}
@@ -53,6 +58,7 @@ export function PlanRow({ plan, onSetActive, onDelete }: PlanRowProps): ReactEle
               <IconLine icon="body-outline" text={count} />
             </Row>
             {period !== undefined && <IconLine icon="flag-outline" text={period} />}
+            {flag !== undefined && <IconLine icon="warning-outline" text={flag} color="caution" />}
           </Tappable>
           <View style={styles.controls}>
             <Toggle
@@ -60,13 +66,24 @@ export function PlanRow({ plan, onSetActive, onDelete }: PlanRowProps): ReactEle
               value={plan.active}
               onChange={(active) => unlessSwiping(() => onSetActive(active))}
             />
-            <IconButton
-              icon="trash-outline"
-              label={`Delete ${plan.name}`}
-              size={20}
-              color="hint"
-              onPress={() => unlessSwiping(onDelete)}
-            />
+            <Row style={styles.buttons}>
+              {!isCourse && (
+                <IconButton
+                  icon="copy-outline"
+                  label={`Duplicate ${plan.name}`}
+                  size={20}
+                  color="hint"
+                  onPress={() => unlessSwiping(onDuplicate)}
+                />
+              )}
+              <IconButton
+                icon="trash-outline"
+                label={`Delete ${plan.name}`}
+                size={20}
+                color="hint"
+                onPress={() => unlessSwiping(onDelete)}
+              />
+            </Row>
           </View>
         </Card>
       )}
@@ -76,11 +93,12 @@ export function PlanRow({ plan, onSetActive, onDelete }: PlanRowProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },
-  summary: { flex: 1, gap: space.xs, padding: space.lg },
+  summary: { flex: 1, gap: space.xs, padding: space.lg, paddingRight: 0 },
   tightRows: { rowGap: space.xs },
   name: { flexShrink: 1 },
+  buttons: { columnGap: 0 },
   controls: {
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'space-between',
     paddingVertical: space.sm,
     paddingRight: space.md,

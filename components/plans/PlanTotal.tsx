@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { usePoseFinder } from '@/hooks/useCatalogue';
+import { formatPoseCount } from '@/rules/plans/poseCount';
+import { holdError } from '@/rules/plans/validate';
+import { estimateSeconds, formatMinutes } from '@/rules/session/duration';
+import type { PlanDraft } from '@/types/plan';
+
+interface PlanTotalProps {
+  items: PlanDraft['items'];
+}
+
+/** How long a session takes. There is no figure while a hold is half typed or wrong. */
+export function PlanTotal({ items }: PlanTotalProps): ReactElement {
+  const findPose = usePoseFinder();
+  const count = formatPoseCount(items.length);
+  const isKnown = items.every(({ holdSec }) => holdError(holdSec) === undefined);
+  return (
+    <AppText testID="plan-total" variant="label" color="second" centred>
+      {isKnown ? `${count} · about ${formatMinutes(estimateSeconds(items, findPose))}` : count}
+    </AppText>
+  );
+}

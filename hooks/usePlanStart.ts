@@ -1,0 +1,25 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { copyOfPlan } from '@/rules/plans/copy';
+import { draftOf, emptyDraft } from '@/rules/plans/draft';
+import { useToday } from '@/stores/today';
+import type { Plan, PlanDraft } from '@/types/plan';
+import type { Pose } from '@/types/pose';
+
+import { usePlans } from './usePlans';
+
+/** What the editor opens with: the plan, a copy of the one in `?copyOf=`, or a new one. */
+export function usePlanStart(plan: Plan | undefined, firstPose: Pose | undefined): PlanDraft {
+  const today = useToday();
+  const plans = usePlans();
+  const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
+  const [start] = useState<PlanDraft>(() => {
+    if (plan) return draftOf(plan);
+    const original = plans.find(({ id, courseId }) => id === copyOf && courseId === undefined);
+    if (original) return copyOfPlan(original, plans, today);
+    const items = firstPose ? [{ poseId: firstPose.id, holdSec: firstPose.defaultHoldSec }] : [];
+    return { ...emptyDraft(today), items };
+  });
+  return start;
+}
