@@ -1,4 +1,5 @@
 import { withSessionStatus } from '@/rules/schedule/status';
+import { practiceNow } from '@/services/routines';
 import type { SessionStatus } from '@/types/session';
 
 import { changeUserData } from './userData';
@@ -9,7 +10,8 @@ export function setSessionStatus(
   status: SessionStatus,
   durationSec?: number
 ): Promise<void> {
+  const unplanned = practiceNow(sessionId)?.session;
   return changeUserData((data) =>
-    withSessionStatus(data, { sessionId, status, durationSec }, new Date())
+    withSessionStatus(data, { sessionId, status, durationSec, unplanned }, new Date())
   );
 }

@@ -1,4 +1,5 @@
 import { dayOf, monthOf } from '@/rules/days';
+import { isUnplanned } from '@/rules/routines/practice';
 import type { Day } from '@/types/plan';
 import type { Session, SessionStatus } from '@/types/session';
 import type { UserData } from '@/types/userData';
@@ -10,13 +11,15 @@ export interface StatusChange {
   sessionId: string;
   status: SessionStatus;
   durationSec?: number;
+  /** Practice outside a plan, which is not on the calendar until it is done. */
+  unplanned?: Session;
 }
 
 /** Marks a session done or skipped, or undoes either. Repeating a change returns the same data. */
 export function withSessionStatus(data: UserData, change: StatusChange, now: Date): UserData {
   const { sessionId, status } = change;
   const today = dayOf(now);
-  const session = findSession(data, sessionId);
+  const session = findSession(data, sessionId) ?? change.unplanned;
   if (!session) {
     throw new FriendlyError('Session not found', 'This session is no longer on your calendar.');
   }
@@ -30,7 +33,10 @@ export function withSessionStatus(data: UserData, change: StatusChange, now: Dat
   const completedAt = isDone ? (session.completedAt ?? now.toISOString()) : null;
   const month = monthOf(session.date);
   const sessions = { ...data.history[month] };
-  if (status === 'pending' && returnsToPlan(data, session, today)) delete sessions[sessionId];
+  const leavesNoRecord = isUnplanned(session)
+    ? !isDone
+    : status === 'pending' && returnsToPlan(data, session, today);
+  if (leavesNoRecord) delete sessions[sessionId];
   else sessions[sessionId] = { ...session, status, completedAt, durationSec };
 
   const history = { ...data.history, [month]: sessions };

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { IconLine } from '@/components/ui/IconLine';
+import { PushedHeader } from '@/components/ui/PushedHeader';
+import { Screen } from '@/components/ui/Screen';
+import { bodyStyles, ScrollBody } from '@/components/ui/ScrollBody';
+import { useCourseProgress } from '@/hooks/useRoutineCourse';
+import { useSequence } from '@/hooks/useRoutines';
+import type { Course } from '@/types/routine';
+
+import { LessonBrowser } from './LessonBrowser';
+import { ScheduleDialog } from './ScheduleDialog';
+
+export function CourseScreen({ course }: { course: Course }): ReactElement {
+  const { lessons, doneCount, isUnderWay, extend } = useCourseProgress();
+  const { items } = useSequence(lessons[0].items);
+  const [isScheduling, setScheduling] = useState(false);
+  const footer = isUnderWay ? (
+    <Button title="Open calendar" onPress={() => router.dismissTo('/calendar')} />
+  ) : (
+    <Button title="Start the course" onPress={() => setScheduling(true)} />
+  );
+  return (
+    <Screen header={<PushedHeader title="Course" parent="/routines" />} footer={footer}>
+      <ScrollBody contentContainerStyle={bodyStyles.list}>
+        <AppText role="heading" variant="title">
+          {course.name}
+        </AppText>
+        <AppText color="second">
+          {course.summary} If you miss a day, its lesson waits for you.
+        </AppText>
+        {(isUnderWay || doneCount > 0) && (
+          <IconLine
+            icon="checkmark-circle-outline"
+            text={`${doneCount} of ${lessons.length} lessons done`}
+          />
+        )}
+        {extend && (
+          <Banner
+            text="Your plan ends before the last lesson"
+            action={{ label: 'Add days', onPress: extend }}
+          />
+        )}
+        <LessonBrowser lessons={lessons} firstShown={isUnderWay ? doneCount : 0} />
+      </ScrollBody>
+      {isScheduling && (
+        <ScheduleDialog template={course} items={items} onClose={() => setScheduling(false)} />
+      )}
+    </Screen>
+  );
+}
