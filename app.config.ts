@@ -39,6 +39,10 @@ const config: ExpoConfig = {
     'expo-status-bar',
     'expo-font',
     'expo-image',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     '@react-native-community/datetimepicker',
     ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: brand.blue }],
     [

@@ -29,6 +29,7 @@ test('Acceptance check 6: Mark done, from an empty install to a filled dot', asy
   const today = page.getByTestId('day-2027-01-04');
   await expect(today.getByTestId('dot-pending')).toBeVisible();
   await press(/^Morning, 07:00/);
+  await press('Start');
   await press('Next');
   await press('Mark done');
   await expect(today.getByTestId('dot-done')).toBeVisible();

@@ -26,7 +26,7 @@ test('Android keeps user data out of cloud backups', () => {
 });
 
 test('the Android manifest asks for no needless permission, and blocks those of libraries', () => {
-  expect(permissions(false).sort()).toEqual(['INTERNET', 'VIBRATE']);
+  expect(permissions(false).sort()).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
   expect(permissions(true)).toEqual(
     expect.arrayContaining([
       'SYSTEM_ALERT_WINDOW',

@@ -9,22 +9,32 @@ import { useConditions } from '@/hooks/useConditions';
 import { CONDITION_NAMES } from '@/rules/conditions';
 import { groupCautions } from '@/rules/poses/cautionGroups';
 import { radius, space } from '@/theme';
-import type { Pose } from '@/types/pose';
+import type { Condition, Pose } from '@/types/pose';
 
 interface CautionBoxProps {
   pose: Pose;
+  /** Only the user's own cautions come with their advice; the others are named. */
+  compact?: boolean;
   /** Shown after the user's own cautions, when there are any. */
   offer?: ReactNode;
   /** Shown last. */
   children?: ReactNode;
 }
 
-export function CautionBox({ pose, offer, children }: CautionBoxProps): ReactElement | null {
+const named = (conditions: Condition[]): string =>
+  conditions.map((condition) => CONDITION_NAMES[condition]).join(' · ');
+
+export function CautionBox({
+  pose,
+  compact,
+  offer,
+  children,
+}: CautionBoxProps): ReactElement | null {
   const styles = useStyles();
   const groups = groupCautions(pose, useConditions());
   if (groups.length === 0) return null;
   return (
-    <View testID="caution-box" style={styles.box}>
+    <View testID="caution-box" style={[styles.box, compact && styles.compact]}>
       <Row>
         <Icon name="warning" color="caution" />
         <AppText role="heading" aria-level={2} variant="subheading" color="caution">
@@ -36,16 +46,22 @@ export function CautionBox({ pose, offer, children }: CautionBoxProps): ReactEle
           <AppText variant="tag" color="caution" style={styles.title}>
             {title}
           </AppText>
-          {entries.map(({ conditions, advice }) => (
-            <View key={advice} accessible>
-              <AppText variant={own ? 'strong' : 'label'} color="caution">
-                {conditions.map((condition) => CONDITION_NAMES[condition]).join(' · ')}
-              </AppText>
-              <AppText variant={own ? 'body' : 'small'} color="caution">
-                {advice}
-              </AppText>
-            </View>
-          ))}
+          {compact && !own ? (
+            <AppText variant="label" color="caution">
+              {named(entries.flatMap(({ conditions }) => conditions))}
+            </AppText>
+          ) : (
+            entries.map(({ conditions, advice }) => (
+              <View key={advice} accessible>
+                <AppText variant={own ? 'strong' : 'label'} color="caution">
+                  {named(conditions)}
+                </AppText>
+                <AppText variant={own ? 'body' : 'small'} color="caution">
+                  {advice}
+                </AppText>
+              </View>
+            ))
+          )}
           {own && !groups[index + 1]?.own && offer}
         </View>
       ))}
@@ -61,6 +77,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.lg,
     backgroundColor: colors.cautionGround,
   },
+  compact: { gap: space.sm, padding: space.md },
   group: { gap: space.sm, paddingTop: space.sm, borderTopWidth: 1, borderColor: colors.caution },
   title: { textTransform: 'uppercase', letterSpacing: 0.6 },
 }));

@@ -1,54 +1,17 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ButtonRow } from '@/components/ui/ButtonRow';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { PushedHeader } from '@/components/ui/PushedHeader';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
 import type { OpenSession } from '@/hooks/useSession';
-import { useSessionStatus } from '@/hooks/useSessionStatus';
+import type { ResumePoint } from '@/rules/session/resume';
 
-import { SessionItem } from './SessionItem';
+import { SessionOverview } from './SessionOverview';
+import { SessionPlayer } from './SessionPlayer';
 
-export function SessionView({ session, items, canFinish }: OpenSession): ReactElement {
-  const [index, setIndex] = useState(0);
-  const changeStatus = useSessionStatus();
-  const item = items.at(index);
-  const markDone = async (): Promise<void> => {
-    if (await changeStatus(session.id, 'done')) router.dismissTo('/calendar');
-  };
-  return (
-    <Screen
-      header={<PushedHeader title={session.name} parent="/calendar" />}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            title="Previous"
-            disabled={index === 0}
-            onPress={() => setIndex(index - 1)}
-          />
-          {item ? (
-            <Button title="Next" onPress={() => setIndex(index + 1)} />
-          ) : (
-            <Button title="Mark done" disabled={!canFinish} onPress={() => void markDone()} />
-          )}
-        </ButtonRow>
-      }
-    >
-      <ScrollBody key={index}>
-        {item ? (
-          <SessionItem item={item} />
-        ) : (
-          <EmptyState
-            icon="checkmark-circle-outline"
-            title={canFinish ? 'Practice complete' : 'End of the preview'}
-            sentence={canFinish ? undefined : 'You can mark this session done on its day.'}
-          />
-        )}
-      </ScrollBody>
-    </Screen>
+export function SessionView(open: OpenSession): ReactElement {
+  // The items are fixed at Start, so a change to the plan cannot move them under the player.
+  const [run, setRun] = useState<{ items: OpenSession['items']; from?: ResumePoint }>();
+  return run ? (
+    <SessionPlayer {...open} {...run} />
+  ) : (
+    <SessionOverview {...open} onStart={(from) => setRun({ items: open.items, from })} />
   );
 }

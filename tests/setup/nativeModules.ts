@@ -34,3 +34,7 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
+
+jest.mock('expo-speech', () => jest.requireActual('../fakes/speech'));
+jest.mock('expo-audio', () => jest.requireActual('../fakes/audio'));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
