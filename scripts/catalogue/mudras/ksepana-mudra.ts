@@ -33,7 +33,12 @@ const mudra: MudraSource = {
   defaultHoldSec: 45,
   suggestedMaxHoldSec: 180,
   suggestedMinutes: 2,
-  gesture: { ...POINTING_CLASP, pitch: -95, camera: { turn: -125, tilt: -15 } },
+  gesture: {
+    ...POINTING_CLASP,
+    contacts: [...POINTING_CLASP.contacts, ['right index middle', 'left index middle']],
+    pitch: -95,
+    camera: { turn: -35, tilt: 0 },
+  },
 };
 
 export default mudra;

@@ -76,7 +76,7 @@ export default {
     facts: [
       { touch: 'right thigh', to: 'right upper arm', from: 'up' },
       { together: 'ankle' },
-      { bend: 'right knee', degrees: 14 },
+      { bend: 'knee', degrees: 6 },
       { lift: 'foot', cm: 12 },
       { lift: 'hips', cm: 10 },
       { apart: 'wrist', cm: 44 },

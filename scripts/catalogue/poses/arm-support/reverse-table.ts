@@ -81,7 +81,7 @@ export default {
     mat: ['palm', 'sole'],
     facts: [
       { stack: 'knee', over: 'ankle' },
-      { inLine: ['shoulder', 'hip', 'knee'] },
+      { aim: 'trunk', along: 'back 4 up' },
       { stack: 'shoulder', over: 'wrist' },
     ],
   },

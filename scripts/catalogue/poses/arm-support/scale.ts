@@ -42,7 +42,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -16, tilt: 20 },
+    camera: { turn: -16, tilt: 32 },
     range: 'advanced',
     pelvis: { up: 'up 5 forward', front: 'forward' },
     spine: { bend: 34 },

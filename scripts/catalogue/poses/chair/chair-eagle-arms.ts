@@ -52,14 +52,14 @@ export default {
     camera: { turn: -18, tilt: 6 },
     range: 'advanced',
     leftArm: {
-      upper: 'forward 45 in 3 up',
+      upper: 'forward 45 in 12 down',
       lower: 'up 25 out',
       fingers: 'up',
       palm: 'out',
       reach: 20,
     },
     rightArm: {
-      upper: 'forward 48 in 22 down',
+      upper: 'forward 48 in 37 down',
       lower: 'up 28 out 20 forward',
       fingers: 'up',
       palm: 'out',

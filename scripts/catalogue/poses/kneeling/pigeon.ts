@@ -37,7 +37,7 @@ export default {
     imageDescription:
       'A person has the right leg folded in front and the left leg long behind, with a block under the right hip and palms on the mat.',
     posture: {
-      camera: { turn: -76, tilt: 12 },
+      camera: { turn: -35, tilt: 14 },
       range: 'advanced',
       pelvis: { up: 'up 55 forward', front: 'forward' },
       spine: { bend: -25 },

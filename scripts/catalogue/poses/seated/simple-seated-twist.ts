@@ -48,11 +48,11 @@ export default {
     pregnancy: 'Turn the other way, away from your raised knee, so that your belly has room.',
   },
   posture: {
-    camera: { turn: -34, tilt: 18 },
+    camera: { turn: -14, tilt: 22 },
     spine: { twist: -50 },
     head: { twist: -55 },
     leftLeg: { upper: 'forward 3 down', toes: 'up' },
-    rightLeg: { upper: 'up 42 forward', lower: 'down 25 forward', toes: 'forward' },
+    rightLeg: { upper: 'up 35 forward 8 out', lower: 'down 15 forward', toes: 'forward' },
     rightArm: { upper: 'down 22 back 8 out', fingers: 'back' },
     leftArm: {
       upper: 'down 55 forward 10 in',
@@ -64,7 +64,8 @@ export default {
     facts: [
       { touch: 'left palm', to: 'right knee', from: 'forward 40 right' },
       { aim: 'trunk', along: 'up' },
-      { place: 'right ankle', cm: 17, toward: 'right', of: 'left knee' },
+      { place: 'right ankle', cm: 25, toward: 'right', of: 'left knee' },
+      { place: 'right knee', cm: 0, toward: 'right', of: 'right ankle' },
     ],
   },
 } satisfies PoseSource;
