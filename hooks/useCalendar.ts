@@ -2,11 +2,14 @@ import { useMemo, useState } from 'react';
 
 import { monthOf, type Month } from '@/rules/days';
 import { monthMarks } from '@/rules/schedule/marks';
+import { oneMonth } from '@/rules/schedule/oneMonth';
 import { sessionsOn } from '@/rules/schedule/sessions';
 import { useToday } from '@/stores/today';
 import { useUserData } from '@/stores/userData';
 import type { Day } from '@/types/plan';
 import type { DayMark, Session } from '@/types/session';
+
+import { useSchedule } from './useCalendarSummary';
 
 export interface CalendarView {
   today: Day;
@@ -21,14 +24,20 @@ export interface CalendarView {
 export function useCalendar(): CalendarView {
   const today = useToday();
   const [chosen, chooseDay] = useState<Day | null>(null);
-  const plans = useUserData(({ data }) => data.plans);
-  const history = useUserData(({ data }) => data.history);
+  const schedule = useSchedule();
   const day = chosen ?? today;
   const month = monthOf(day);
-  const marks = useMemo(
-    () => monthMarks({ plans, history }, month, today),
-    [plans, history, month, today]
-  );
-  const sessions = useMemo(() => sessionsOn({ plans, history }, day), [plans, history, day]);
+  const shown = useMemo(() => oneMonth(schedule, month), [schedule, month]);
+  const marks = useMemo(() => monthMarks(shown, month, today), [shown, month, today]);
+  const sessions = useMemo(() => sessionsOn(shown, day), [shown, day]);
   return { today, day, month, marks, sessions, chooseDay };
+}
+
+/** Decides which parts the calendar tab shows. */
+export function useCalendarOverview(): { today: Day; hasPlans: boolean; hasHistory: boolean } {
+  return {
+    today: useToday(),
+    hasPlans: useUserData(({ data }) => data.plans.length > 0),
+    hasHistory: useUserData(({ data }) => Object.keys(data.history).length > 0),
+  };
 }

@@ -1,17 +1,19 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { DaySessions } from '@/components/calendar/DaySessions';
-import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { MonthAndDay } from '@/components/calendar/MonthAndDay';
+import { Progress } from '@/components/calendar/Progress';
+import { TodayCard } from '@/components/calendar/TodayCard';
+import { RoutineShelf } from '@/components/routines/RoutineShelf';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useCalendar } from '@/hooks/useCalendar';
+import { useCalendarOverview } from '@/hooks/useCalendar';
 
 export default function CalendarRoute(): ReactElement {
-  const calendar = useCalendar();
+  const { today, hasPlans, hasHistory } = useCalendarOverview();
   const header = (
     <TabHeader title="Calendar" subtitle="Your practice, day by day">
       <Button variant="plain" icon="list" title="Plans" onPress={() => router.navigate('/plans')} />
@@ -25,8 +27,11 @@ export default function CalendarRoute(): ReactElement {
   return (
     <Screen inTab header={header}>
       <ScrollBody>
-        <MonthGrid calendar={calendar} />
-        <DaySessions calendar={calendar} />
+        {hasPlans && <TodayCard today={today} />}
+        <MonthAndDay />
+        {!hasPlans && <RoutineShelf />}
+        {(hasPlans || hasHistory) && <Progress today={today} />}
+        {hasPlans && <RoutineShelf />}
       </ScrollBody>
     </Screen>
   );

@@ -60,7 +60,7 @@ const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }
           {Number(day.slice(8))}
         </AppText>
       </View>
-      <DayDot mark={mark} />
+      <DayDot mark={mark} testID={mark && `dot-${mark}`} />
     </Tappable>
   );
 });

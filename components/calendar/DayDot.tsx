@@ -7,9 +7,14 @@ import type { DayMark } from '@/types/session';
 
 const SIZE = 9;
 
-export function DayDot({ mark }: { mark: DayMark | undefined }): ReactElement {
+interface DayDotProps {
+  mark: DayMark | undefined;
+  testID?: string;
+}
+
+export function DayDot({ mark, testID }: DayDotProps): ReactElement {
   const styles = useStyles();
-  return <View testID={mark && `dot-${mark}`} style={[styles.dot, mark && styles[mark]]} />;
+  return <View testID={testID} style={[styles.dot, mark && styles[mark]]} />;
 }
 
 const useStyles = themedStyles((colors) => ({

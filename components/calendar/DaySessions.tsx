@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -8,16 +8,25 @@ import { formatDay } from '@/rules/schedule/labels';
 
 import { SessionRow } from './SessionRow';
 
+/** As many rows as fit on a phone under a part of the grid. */
+const ROWS_AT_ONCE = 3;
+
 export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElement {
   const { day, today, sessions } = calendar;
   const { startNew } = usePlanActions();
+  // After a change of day the lower rows follow in a later render, so they never delay the grid.
+  const settled = useDeferredValue(sessions);
+  const rows =
+    sessions.length > ROWS_AT_ONCE && settled[0]?.date !== day
+      ? [...sessions.slice(0, ROWS_AT_ONCE), ...settled.slice(ROWS_AT_ONCE)]
+      : sessions;
   return (
     <>
       <AppText role="heading" aria-level={2} variant="subheading">
         {formatDay(day)}
       </AppText>
-      {sessions.map((session) => (
-        <SessionRow key={session.id} session={session} today={today} />
+      {rows.map((session, position) => (
+        <SessionRow key={position} session={session} today={today} />
       ))}
       {sessions.length === 0 && (
         <>

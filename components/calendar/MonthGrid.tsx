@@ -9,17 +9,21 @@ import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import type { CalendarView } from '@/hooks/useCalendar';
-import { dayOf, momentOf, monthOf, WEEKDAYS } from '@/rules/days';
+import { useWeekStart } from '@/hooks/useWeekStart';
+import { dayOf, momentOf, monthOf } from '@/rules/days';
 import { formatMonth, shortWeekdayName } from '@/rules/schedule/labels';
+import { weekdaysFrom } from '@/rules/schedule/weeks';
 import { space } from '@/theme';
 
 import { DayCell, GridContext } from './DayCell';
+import { Legend } from './Legend';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const NoHeader = (): null => null;
 
 export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElement {
   const { month, day, today, chooseDay } = calendar;
+  const weekStart = useWeekStart();
   const turnPage = (months: number): void => {
     const first = dayOf(addMonths(momentOf(`${month}-01`), months));
     chooseDay(monthOf(first) === monthOf(today) ? null : first);
@@ -35,7 +39,7 @@ export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElemen
         <IconButton icon="chevron-forward" label="Next month" onPress={() => turnPage(1)} />
       </Row>
       <Row aria-hidden style={styles.weekdays}>
-        {WEEKDAYS.map((weekday) => (
+        {weekdaysFrom(weekStart).map((weekday) => (
           <AppText
             key={weekday}
             variant="tag"
@@ -52,7 +56,7 @@ export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElemen
         <Calendar
           key={month}
           current={`${month}-15`}
-          firstDay={1}
+          firstDay={weekStart % 7}
           hideExtraDays
           customHeader={NoHeader}
           dayComponent={DayCell}
@@ -60,6 +64,7 @@ export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElemen
           style={styles.grid}
         />
       </GridContext>
+      <Legend />
     </Card>
   );
 }

@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
-import { useSessionStatus } from '@/hooks/useSessionStatus';
 import { formatPoseCount } from '@/rules/plans/poseCount';
-import { canMarkDone, sessionState } from '@/rules/schedule/sessions';
+import { sessionState } from '@/rules/schedule/sessions';
 import { space, tones, type Tone } from '@/theme';
 import type { Day } from '@/types/plan';
 import type { Session, SessionState } from '@/types/session';
+
+import { SessionActions } from './SessionActions';
 
 const BADGES: Record<SessionState, { text: string; tone: Tone }> = {
   pending: { text: 'Planned', tone: 'accent' },
@@ -32,9 +32,7 @@ export const SessionRow = memo(function SessionRow({
   session,
   today,
 }: SessionRowProps): ReactElement {
-  const changeStatus = useSessionStatus();
   const badge = BADGES[sessionState(session, today)];
-  const done = session.status === 'done';
   const count = formatPoseCount(session.itemCount);
   return (
     <Card testID="session-row" outline={tones[badge.tone].outline} style={styles.card}>
@@ -54,30 +52,13 @@ export const SessionRow = memo(function SessionRow({
           <IconLine icon="body-outline" text={count} />
         </Row>
       </Tappable>
-      <Tappable
-        role="checkbox"
-        label={`Done: ${session.name}`}
-        aria-checked={done}
-        disabled={!done && !canMarkDone(session, today)}
-        onPress={() => void changeStatus(session.id, done ? 'pending' : 'done')}
-        style={styles.tick}
-      >
-        <Icon
-          name={done ? 'checkbox' : 'square-outline'}
-          size={28}
-          color={done ? 'success' : 'hint'}
-        />
-        <AppText variant="tag" color="second">
-          Done
-        </AppText>
-      </Tappable>
+      <SessionActions session={session} today={today} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0 },
+  card: { flexDirection: 'row', padding: 0, paddingRight: space.sm },
   open: { flex: 1, gap: space.xs, padding: space.lg, paddingRight: 0 },
   name: { flexShrink: 1 },
-  tick: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
 });

@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { useCalendar } from '@/hooks/useCalendar';
+
+import { DaySessions } from './DaySessions';
+import { MonthGrid } from './MonthGrid';
+
+/** Holds the chosen day, so that choosing another redraws nothing else on the screen. */
+export function MonthAndDay(): ReactElement {
+  const calendar = useCalendar();
+  return (
+    <>
+      <MonthGrid calendar={calendar} />
+      <DaySessions calendar={calendar} />
+    </>
+  );
+}

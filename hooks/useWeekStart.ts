@@ -1,0 +1,10 @@
+import { useSyncExternalStore } from 'react';
+
+import { readWeekStart } from '@/services/weekStart';
+import { watchToday } from '@/stores/today';
+import type { Weekday } from '@/types/plan';
+
+/** Read again on each return to the app, since the user changes it in the system's settings. */
+export function useWeekStart(): Weekday {
+  return useSyncExternalStore(watchToday, readWeekStart);
+}
