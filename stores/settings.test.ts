@@ -14,6 +14,7 @@ test('a changed setting survives a restart beside the defaults', async () => {
     theme: 'system',
     voice: 'full',
     conditions: [],
+    hidePosesToAvoid: false,
   });
 });
 
