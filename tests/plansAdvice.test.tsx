@@ -127,4 +127,5 @@ test.each([[[]], [[{}]]])('the plan list leads to the routines (plans: %j)', asy
   await openWithPlans('/plans', ...plans);
   await press('Start from a routine');
   expect(screen).toHavePathname('/routines');
+  expect(screen.queryByText('There is no such page')).toBeNull();
 });
