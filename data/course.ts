@@ -16,7 +16,7 @@ export const COURSE: Course = {
   weeks: [
     {
       focus: 'Find the basic shapes',
-      effort: 0.6,
+      effort: 0.75,
       lessons: [
         lesson(
           'Stand and breathe',
@@ -50,7 +50,7 @@ export const COURSE: Course = {
     },
     {
       focus: 'Build a steady base',
-      effort: 0.8,
+      effort: 0.9,
       lessons: [
         lesson(
           'First warrior',

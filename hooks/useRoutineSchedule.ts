@@ -53,7 +53,7 @@ export function useRoutineSchedule(
     if (isTaken.current || Object.keys(errors).length > 0) return;
     isTaken.current = true;
     const saved = await attempt(savePlan(newPlanId(), draft));
-    // Also after a failure, whose toast the dialog would cover.
+    // Also after a failure, whose toast the sheet would cover.
     onClose();
     if (!saved) return;
     showToast({ text: `${template.name} is on your calendar` });

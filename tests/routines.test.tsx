@@ -54,7 +54,8 @@ test('a twenty-first plan is refused', async () => {
 test('swaps are shown, scheduled and practised', async () => {
   await renderApp('/routine/back', mondayMorning());
   await write(() => toggleCondition('knee'));
-  expect(screen.getByText(/replaces Child.s Pose \(knee pain or injury\)/)).toBeOnTheScreen();
+  expect(screen.getByText(/replaces Child.s Pose/)).toBeOnTheScreen();
+  expect(screen.getByText('1 pose swapped for knee pain or injury')).toBeOnTheScreen();
   expect(screen.getAllByText('Take care').length).toBeGreaterThan(0);
   await press('Schedule');
   await press('Add plan');

@@ -13,7 +13,7 @@ import { useSequence } from '@/hooks/useRoutines';
 import type { Course } from '@/types/routine';
 
 import { LessonBrowser } from './LessonBrowser';
-import { ScheduleDialog } from './ScheduleDialog';
+import { ScheduleSheet } from './ScheduleSheet';
 
 export function CourseScreen({ course }: { course: Course }): ReactElement {
   const { lessons, doneCount, isUnderWay, extend } = useCourseProgress();
@@ -48,7 +48,7 @@ export function CourseScreen({ course }: { course: Course }): ReactElement {
         <LessonBrowser lessons={lessons} firstShown={isUnderWay ? doneCount : 0} />
       </ScrollBody>
       {isScheduling && (
-        <ScheduleDialog template={course} items={items} onClose={() => setScheduling(false)} />
+        <ScheduleSheet template={course} items={items} onClose={() => setScheduling(false)} />
       )}
     </Screen>
   );

@@ -12,7 +12,7 @@ import { usePracticeId, useSequence } from '@/hooks/useRoutines';
 import { formatPoseCount } from '@/rules/plans/poseCount';
 import type { Routine } from '@/types/routine';
 
-import { ScheduleDialog } from './ScheduleDialog';
+import { ScheduleSheet } from './ScheduleSheet';
 import { SequenceList } from './SequenceList';
 
 export function RoutineScreen({ routine }: { routine: Routine }): ReactElement {
@@ -38,7 +38,7 @@ export function RoutineScreen({ routine }: { routine: Routine }): ReactElement {
         <SequenceList items={items} />
       </ScrollBody>
       {isScheduling && (
-        <ScheduleDialog template={routine} items={items} onClose={() => setScheduling(false)} />
+        <ScheduleSheet template={routine} items={items} onClose={() => setScheduling(false)} />
       )}
     </Screen>
   );

@@ -13,30 +13,30 @@ function describe({ pose, holdSec, swap }: AdaptedItem): string {
   return swap ? `${hold}, in place of ${swap.from.nameEnglish}` : hold;
 }
 
-function swapLines(items: AdaptedItem[]): string[] {
-  const lines = items.flatMap(({ pose, swap }) =>
-    swap
-      ? `${pose.nameEnglish} replaces ${swap.from.nameEnglish} (${CONDITION_NAMES[swap.condition].toLowerCase()})`
-      : []
+function SwapBanner({ items }: { items: AdaptedItem[] }): ReactElement {
+  const swaps = items.flatMap(({ pose, swap }) => (swap ? { ...swap, to: pose } : []));
+  const lines = new Set(
+    swaps.map(({ from, to }) => `${to.nameEnglish} replaces ${from.nameEnglish}`)
   );
-  return [...new Set(lines)];
+  const reasons = new Set(swaps.map(({ condition }) => CONDITION_NAMES[condition].toLowerCase()));
+  return (
+    <Banner
+      icon="swap-horizontal"
+      text={`${counted(lines.size, 'pose')} swapped for ${[...reasons].join(' and ')}`}
+      detail={[...lines].join('\n')}
+    />
+  );
 }
 
 /** The poses in order, under a note of what My conditions changed. */
 export function SequenceList({ items }: { items: AdaptedItem[] }): ReactElement {
   const hasConditions = useConditions().length > 0;
-  const swaps = swapLines(items);
+  const hasSwaps = items.some(({ swap }) => swap);
   const openConditions = { label: 'My conditions', onPress: () => router.push('/conditions') };
   return (
     <>
-      {swaps.length > 0 && (
-        <Banner
-          icon="swap-horizontal"
-          text={`${counted(swaps.length, 'pose')} swapped for you`}
-          detail={swaps.join('\n')}
-        />
-      )}
-      {hasConditions && swaps.length === 0 && <Banner text="No swaps needed for your conditions" />}
+      {hasSwaps && <SwapBanner items={items} />}
+      {hasConditions && !hasSwaps && <Banner text="No swaps needed for your conditions" />}
       {!hasConditions && <Banner text="An injury or a condition?" action={openConditions} />}
       {items.map((item, index) => (
         <PoseLink key={index} relation={describe(item)} poseId={item.poseId} />
