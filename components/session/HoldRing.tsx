@@ -38,7 +38,7 @@ export function HoldRing({ time, lengthMs }: HoldRingProps): ReactElement {
     >
       <View style={styles.dial}>
         <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...CIRCLE} stroke={colors.tint} />
+          <Circle {...CIRCLE} stroke={colors.line} />
           <Circle
             {...CIRCLE}
             stroke={colors.accentText}

@@ -9,10 +9,13 @@ import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { usePoseFinder } from '@/hooks/useCatalogue';
+import { useConditions } from '@/hooks/useConditions';
 import { useResumePoint } from '@/hooks/usePlayerResume';
 import type { OpenSession } from '@/hooks/useSession';
-import { estimateSeconds, formatMinutes } from '@/rules/session/duration';
+import { useSetting } from '@/hooks/useSetting';
+import { formatMinutes } from '@/rules/session/duration';
 import type { ResumePoint } from '@/rules/session/resume';
+import { scriptSeconds, writeScript } from '@/rules/session/script';
 import { counted } from '@/utils/plural';
 
 import { OverviewRow } from './OverviewRow';
@@ -28,7 +31,9 @@ export function SessionOverview({
   onStart,
 }: SessionOverviewProps): ReactElement {
   const point = useResumePoint(session.id, items);
-  const minutes = formatMinutes(estimateSeconds(items, usePoseFinder()));
+  const [voice] = useSetting('voice');
+  const script = writeScript(items, usePoseFinder(), { voice, conditions: useConditions() });
+  const minutes = formatMinutes(scriptSeconds(script));
   return (
     <Screen
       header={<PushedHeader title={session.name} parent="/calendar" />}

@@ -16,7 +16,7 @@ const NAMES: Record<Settings['voice'], string> = {
 const MEANINGS: Record<Settings['voice'], string> = {
   off: 'Steps appear on the screen, and a chime ends each hold.',
   brief: 'Says the name, the cautions, one cue and the way out.',
-  full: 'Talks you through every step, which adds about half a minute to each pose or side.',
+  full: 'Talks you through every step, so a session takes longer.',
 };
 
 export function VoiceChoice(): ReactElement {

@@ -1,4 +1,6 @@
 const MS_PER_WORD = 380;
+/** The quiet after each line. */
+export const BREATH_MS = 700;
 
 /** How long a line takes to say, or to read, at an easy pace. */
 export function readingMs(text: string): number {

@@ -1,8 +1,7 @@
-import { readingMs } from './pace';
+import { BREATH_MS, readingMs } from './pace';
 import type { Beat } from './script';
 
 export const EXTRA_HOLD_SEC = 15;
-const BREATH_MS = 700;
 
 export type PauseReason = 'user' | 'away';
 

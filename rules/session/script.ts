@@ -4,9 +4,10 @@ import type { PlanItem } from '@/types/plan';
 import type { Condition, Pose } from '@/types/pose';
 import type { Settings } from '@/types/userData';
 
+import { BREATH_MS, readingMs } from './pace';
 import { spokenCautions } from './spokenCautions';
 
-export type Phase = 'missing' | 'intro' | 'enter' | 'ready' | 'hold' | 'exit' | 'switch';
+export type Phase = 'missing' | 'intro' | 'skip' | 'enter' | 'ready' | 'hold' | 'exit' | 'switch';
 export type SessionItem = Pick<PlanItem, 'poseId' | 'holdSec'>;
 
 /** One moment of a session. It lasts until its line is over and its own time is up. */
@@ -52,7 +53,7 @@ function introduction(pose: Pose, first: boolean, { conditions }: Guidance): Par
   ];
   if (ownCautionLevel(pose, conditions) !== 'avoid') return parts;
   const offer = 'To leave this pose out, press Next, or rest until it is over.';
-  return [...parts, saying('intro', 'Cautions', offer, TIME_TO_SKIP_MS)];
+  return [...parts, saying('skip', 'Not advised for you', offer, TIME_TO_SKIP_MS)];
 }
 
 function oneSide(pose: Pose, holdSec: number, { voice }: Guidance): Part[] {
@@ -95,4 +96,12 @@ export function writeScript(
     const switching = saying('switch', 'Other side', 'Switch sides.', 2000);
     return beats.concat(placed(true, switching, ...oneSide(onSecondSide(pose), holdSec, guidance)));
   });
+}
+
+/** How long a script takes with a voice of the usual pace. */
+export function scriptSeconds(script: readonly Beat[]): number {
+  return script.reduce(
+    (total, { ms, line }) => total + Math.max(ms, line ? readingMs(line) + BREATH_MS : 0) / 1000,
+    0
+  );
 }
