@@ -38,3 +38,8 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-speech', () => jest.requireActual('../fakes/speech'));
 jest.mock('expo-audio', () => jest.requireActual('../fakes/audio'));
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-network', () => jest.requireActual('../fakes/network'));
+jest.mock('expo-web-browser', () => ({
+  openBrowserAsync: jest.fn(async () => ({ type: 'opened' })),
+}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -1,6 +1,7 @@
 import { act, cleanupAsync, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { queryClient } from '@/services/queryClient';
 import { useUserData } from '@/stores/userData';
 import { resetStores } from '@/tests/setup/zustand';
 
@@ -21,6 +22,7 @@ export async function passTime(ms = 0) {
 export async function renderApp(url = '/', { now }: LaunchOptions = {}) {
   await cleanupAsync();
   resetStores();
+  queryClient.clear();
   jest.useFakeTimers({ now: new Date(now ?? Date.now()) });
   const app = renderRouter('./app', { initialUrl: url });
   await passTime();

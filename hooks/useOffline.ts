@@ -1,0 +1,1 @@
+export { useOfflineState as useOffline } from '@/services/network';
