@@ -66,10 +66,10 @@ const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }
 });
 
 const useStyles = themedStyles((colors) => ({
-  cell: { alignItems: 'center', gap: 2, paddingVertical: 1 },
+  cell: { alignItems: 'center', gap: 1, paddingBottom: 6 },
   disc: {
-    width: 32,
-    height: 32,
+    width: 28,
+    height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
