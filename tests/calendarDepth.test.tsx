@@ -67,8 +67,9 @@ test('practice outside a plan counts, and has no Skip', async () => {
   );
   expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   expect(screen.getByLabelText('This week, 10 minutes')).toBeOnTheScreen();
-  await press(/^Done: /, 'checkbox');
   expect(screen.queryByRole('button', { name: /^Skip/ })).toBeNull();
+  await press(/^Done: /, 'checkbox');
+  expect(screen.queryByTestId('session-row')).toBeNull();
 });
 
 test.each([

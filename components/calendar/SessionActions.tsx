@@ -6,7 +6,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { useEstimate } from '@/hooks/useCalendarSummary';
 import { useSessionStatus } from '@/hooks/useSessionStatus';
-import { isPlanned } from '@/rules/schedule/outlook';
 import { canMarkDone } from '@/rules/schedule/sessions';
 import { space } from '@/theme';
 import type { Day } from '@/types/plan';
@@ -28,7 +27,7 @@ export function SessionActions({ session, today }: SessionActionsProps): ReactEl
     void (done ? changeStatus(id, 'pending') : changeStatus(id, 'done', estimate(session)));
   return (
     <>
-      {!done && isPlanned(session) && (
+      {!done && (
         <Tappable
           label={`${skipped ? 'Undo skip' : 'Skip'}: ${name}`}
           onPress={() => void changeStatus(id, skipped ? 'pending' : 'skipped')}

@@ -16,7 +16,7 @@ export function StreakLine({ today }: { today: Day }): ReactElement {
       <View style={styles.grow}>
         <AppText variant="subheading">{complete ? title : 'Counting your streak…'}</AppText>
         <AppText variant="small" color="second">
-          Rest days, skips and pauses never break it.
+          Rest days, skips and pauses keep it.
         </AppText>
       </View>
     </Row>

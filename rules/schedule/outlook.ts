@@ -13,12 +13,7 @@ export interface Outlook {
   practised: boolean;
 }
 
-/** False for practice outside a plan, which can be neither skipped nor missed. */
-export function isPlanned(session: Session): boolean {
-  return !session.planId.startsWith('routine-');
-}
-
-const isToDo = (session: Session): boolean => isPlanned(session) && session.status === 'pending';
+const isToDo = (session: Session): boolean => session.status === 'pending';
 
 export function outlookOn(data: Schedule, today: Day): Outlook {
   const sessions = sessionsOn(data, today);

@@ -2,7 +2,6 @@ import { addDays, daysOfMonth, monthOf, type Month } from '@/rules/days';
 import type { Day } from '@/types/plan';
 
 import { oneMonth } from './oneMonth';
-import { isPlanned } from './outlook';
 import { sessionsOn, sessionState, type Schedule } from './sessions';
 
 export interface Streak {
@@ -59,9 +58,7 @@ function countMonth(data: Schedule, month: Month, today: Day): Streak {
   const done = Object.values(schedule.history[month]).filter(({ status }) => status === 'done');
   const practised = new Set(done.map(({ date }) => date));
   const hasMiss = (day: Day): boolean =>
-    sessionsOn(schedule, day).some(
-      (one) => isPlanned(one) && sessionState(one, today) === 'missed'
-    );
+    sessionsOn(schedule, day).some((one) => sessionState(one, today) === 'missed');
   let days = 0;
   for (const day of daysOfMonth(month).reverse()) {
     if (day > today) continue;
