@@ -26,6 +26,7 @@ export function PoseChoice({ pose, position, disabled, onToggle }: PoseChoicePro
       label={useSpokenSummary(pose)}
       aria-checked={chosen}
       disabled={disabled}
+      style={styles.fill}
       onPress={() => onToggle(pose)}
     >
       <Card outline={chosen ? 'accent' : 'line'} style={styles.card}>
@@ -43,7 +44,15 @@ export function PoseChoice({ pose, position, disabled, onToggle }: PoseChoicePro
 }
 
 const useStyles = themedStyles((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.sm },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    flex: 1,
+    paddingVertical: 0,
+    paddingHorizontal: space.sm,
+  },
+  fill: { flex: 1 },
   mark: {
     minWidth: 28,
     minHeight: 28,

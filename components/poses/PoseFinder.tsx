@@ -1,5 +1,5 @@
 import { useDeferredValue, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,18 +20,22 @@ interface PoseFinderProps {
 
 const FIRST_SCREENFUL = 6;
 
+// Fixed, because a list that measures its rows can lose its place in a fast scroll and stay blank.
+const ROW_HEIGHT = 104;
+
 // Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
 const placeOf = (_: Pose, index: number): string => String(index);
 
 interface SlotProps extends Pick<PoseFinderProps, 'renderPose'> {
   pose: Pose;
   urgent: boolean;
+  height: number;
 }
 
 /** A row below the first screenful follows a keystroke later, and yields to the next one. */
-function Slot({ pose, urgent, renderPose }: SlotProps): ReactElement {
+function Slot({ pose, urgent, height, renderPose }: SlotProps): ReactElement {
   const settled = useDeferredValue(pose);
-  return renderPose(urgent ? pose : settled);
+  return <View style={[styles.slot, { height }]}>{renderPose(urgent ? pose : settled)}</View>;
 }
 
 /** The searchable, filterable catalogue. */
@@ -39,6 +43,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
   const search = usePoseSearch();
   const { query, setQuery, kind, setKind, filter, setFilter, shown } = search;
   const list = useRef<FlatList<Pose>>(null);
+  const height = Math.round(ROW_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2));
   const searching = query.trim() !== '';
 
   // Scrolling before the rows change spares the browser a second layout.
@@ -62,12 +67,18 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
         ref={list}
         data={shown}
         keyExtractor={placeOf}
+        getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
         initialNumToRender={FIRST_SCREENFUL}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={30}
         windowSize={5}
         renderItem={({ item, index }) => (
-          <Slot pose={item} urgent={index < FIRST_SCREENFUL} renderPose={renderPose} />
+          <Slot
+            height={height}
+            pose={item}
+            urgent={index < FIRST_SCREENFUL}
+            renderPose={renderPose}
+          />
         )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
@@ -100,5 +111,6 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  list: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+  slot: { paddingTop: space.sm },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

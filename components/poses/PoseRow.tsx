@@ -35,6 +35,6 @@ export const PoseRow = memo(function PoseRow({ pose }: { pose: Pose }): ReactEle
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
-  open: { flex: 1, flexDirection: 'row', padding: space.sm, paddingRight: 0 },
+  card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: 0 },
+  open: { flex: 1, flexDirection: 'row', alignSelf: 'stretch', paddingLeft: space.sm },
 });

@@ -13,16 +13,24 @@ import type { Pose } from '@/types/pose';
 import { OwnCautionTag } from './OwnCautionTag';
 import { PoseImage } from './PoseImage';
 
+const ONE_LINE_NAME = 14;
+
 export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
   return (
     <Row gap="md" style={styles.grow}>
       <PoseImage pose={pose} size="thumb" />
       <View style={styles.grow}>
-        <AppText variant="subheading">{pose.nameEnglish}</AppText>
-        <AppText variant="caption" color="second">
+        <AppText
+          variant="subheading"
+          numberOfLines={2}
+          style={pose.nameEnglish.length > ONE_LINE_NAME && styles.longName}
+        >
+          {pose.nameEnglish}
+        </AppText>
+        <AppText numberOfLines={1} variant="caption" color="second">
           {pose.nameSanskrit}
         </AppText>
-        <Row wrap gap="xs" style={styles.tags}>
+        <Row gap="xs" style={styles.tags}>
           <Tag text={DIFFICULTY_NAMES[pose.difficulty]} />
           <OwnCautionTag pose={pose} />
         </Row>
@@ -38,4 +46,8 @@ export function useSpokenSummary(pose: Pose): string {
   return `${pose.nameEnglish}, ${pose.nameSanskrit}, ${pose.difficulty}${warning}`;
 }
 
-const styles = StyleSheet.create({ grow: { flex: 1 }, tags: { marginTop: space.xs } });
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  longName: { fontSize: 17, lineHeight: 20 },
+  tags: { marginTop: space.xs },
+});

@@ -18,6 +18,7 @@ export function Tag({ text, tone = 'accent' }: TagProps): ReactElement {
   return (
     <AppText
       variant="tag"
+      numberOfLines={1}
       color={ink}
       style={[styles.tag, { backgroundColor: colors[ground], borderColor: colors[outline] }]}
     >
