@@ -5,11 +5,15 @@ import type { Schedule } from '@/rules/schedule/sessions';
 import { streakOf, type Streak } from '@/rules/schedule/streak';
 import { practiceWeeks, type PracticeWeek } from '@/rules/schedule/weeks';
 import { estimateSeconds } from '@/rules/session/duration';
+import { itemsOfSession } from '@/services/routines';
+import { useToday } from '@/stores/today';
 import { useUserData } from '@/stores/userData';
 import type { Day } from '@/types/plan';
 import type { Session } from '@/types/session';
 
 import { usePoseFinder } from './useCatalogue';
+import { useConditions } from './useConditions';
+import { useSetting } from './useSetting';
 import { useWeekStart } from './useWeekStart';
 
 export function useSchedule(): Schedule {
@@ -18,16 +22,17 @@ export function useSchedule(): Schedule {
   return useMemo(() => ({ plans, history }), [plans, history]);
 }
 
-/** The seconds that a session's plan takes to play; 0 without a plan. */
+/** The seconds that a session takes to play. */
 export function useEstimate(): (session: Session) => number {
-  const plans = useUserData(({ data }) => data.plans);
+  const schedule = useSchedule();
+  const conditions = useConditions();
+  const today = useToday();
+  const [voice] = useSetting('voice');
   const findPose = usePoseFinder();
   return useCallback(
-    ({ planId }) => {
-      const plan = plans.find(({ id }) => id === planId);
-      return plan ? estimateSeconds(plan.items, findPose) : 0;
-    },
-    [plans, findPose]
+    (session) =>
+      estimateSeconds(itemsOfSession(schedule, session, conditions, today) ?? [], findPose, voice),
+    [schedule, conditions, today, findPose, voice]
   );
 }
 

@@ -9,6 +9,7 @@ import { useToday } from '@/stores/today';
 import type { AdaptedItem, Course, Routine, RoutineItem } from '@/types/routine';
 
 import { useConditions } from './useConditions';
+import { useSetting } from './useSetting';
 
 export const useRoutines = (): readonly Routine[] => ROUTINES;
 
@@ -25,8 +26,9 @@ export interface Sequence {
 /** A routine or lesson as this user would practise it. */
 export function useSequence(original: RoutineItem[]): Sequence {
   const conditions = useConditions();
+  const [voice] = useSetting('voice');
   return useMemo(() => {
     const items = adapt(original, conditions, CATALOGUE);
-    return { items, length: formatMinutes(estimateSeconds(items, findPose)) };
-  }, [original, conditions]);
+    return { items, length: formatMinutes(estimateSeconds(items, findPose, voice)) };
+  }, [original, conditions, voice]);
 }

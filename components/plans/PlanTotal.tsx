@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { usePoseFinder } from '@/hooks/useCatalogue';
+import { useSetting } from '@/hooks/useSetting';
 import { formatPoseCount } from '@/rules/plans/poseCount';
 import { holdError } from '@/rules/plans/validate';
 import { estimateSeconds, formatMinutes } from '@/rules/session/duration';
@@ -14,11 +15,14 @@ interface PlanTotalProps {
 /** How long a session takes. There is no figure while a hold is half typed or wrong. */
 export function PlanTotal({ items }: PlanTotalProps): ReactElement {
   const findPose = usePoseFinder();
+  const [voice] = useSetting('voice');
   const count = formatPoseCount(items.length);
   const isKnown = items.every(({ holdSec }) => holdError(holdSec) === undefined);
   return (
     <AppText testID="plan-total" variant="label" color="second" centred>
-      {isKnown ? `${count} · about ${formatMinutes(estimateSeconds(items, findPose))}` : count}
+      {isKnown
+        ? `${count} · about ${formatMinutes(estimateSeconds(items, findPose, voice))}`
+        : count}
     </AppText>
   );
 }

@@ -29,8 +29,8 @@ test('every pose that a template or a stand-in names is a beginner pose', () => 
 });
 
 test.each(SEQUENCES)('$name takes 5 to 25 minutes and changes place at most twice', ({ items }) => {
-  expect(estimateSeconds(items, findPose)).toBeGreaterThanOrEqual(5 * 60);
-  expect(estimateSeconds(items, findPose)).toBeLessThanOrEqual(25 * 60);
+  expect(estimateSeconds(items, findPose, 'brief')).toBeGreaterThanOrEqual(5 * 60);
+  expect(estimateSeconds(items, findPose, 'full')).toBeLessThanOrEqual(25 * 60);
   expect(changesOfPlace(adapt(items, [], CATALOGUE))).toBeLessThanOrEqual(2);
 });
 
@@ -39,7 +39,8 @@ test('the course has 28 lessons of eight poses, and each week is longer than the
   const weeks = [0, 7, 14, 21].map((first) =>
     estimateSeconds(
       LESSONS.slice(first, first + 7).flatMap(({ items }) => items),
-      findPose
+      findPose,
+      'full'
     )
   );
   expect(weeks).toEqual([...new Set(weeks)].sort((a, b) => a - b));

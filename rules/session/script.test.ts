@@ -41,11 +41,14 @@ test('the second side is announced, and its steps are mirrored', () => {
   expect(spoken(second)).toContain('Shift your weight onto your right foot');
 });
 
-test('the estimate is within a tenth of the brief script, over the whole catalogue', () => {
-  const items = itemsOf(...CATALOGUE.map(({ id }) => id), 'gone');
-  const scripted = scriptSeconds(writeScript(items, findPose, { voice: 'brief', conditions: [] }));
-  expect(Math.abs(estimateSeconds(items, findPose) / scripted - 1)).toBeLessThan(0.1);
-});
+test.each(['off', 'brief', 'full'])(
+  'the estimate is within a tenth of the script with the voice %s',
+  (voice) => {
+    const items = itemsOf(...CATALOGUE.map(({ id }) => id), 'gone');
+    const scripted = scriptSeconds(writeScript(items, findPose, { voice, conditions: [] }));
+    expect(Math.abs(estimateSeconds(items, findPose, voice) / scripted - 1)).toBeLessThan(0.1);
+  }
+);
 
 test('times are written for people', () => {
   expect([0, 10, 725].map(formatMinutes)).toEqual(['0 min', '1 min', '12 min']);
