@@ -15,6 +15,9 @@ const BLOCKED_PERMISSIONS = [
   'com.google.android.c2dm.permission.RECEIVE',
 ];
 
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY?.trim() || undefined;
+const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY?.trim() || undefined;
+
 const config: ExpoConfig = {
   name: 'Yoga Pose Guide',
   slug: 'yoga-pose-guide',
@@ -34,11 +37,25 @@ const config: ExpoConfig = {
     },
   },
   web: { output: 'single', favicon: './assets/brand/favicon.png' },
+  // The app cannot read the keys at run time, and mounting a map without one crashes it.
+  extra: { hasMapKey: { android: !!androidGoogleMapsApiKey, ios: !!iosGoogleMapsApiKey } },
   plugins: [
     'expo-router',
     'expo-status-bar',
     'expo-font',
     'expo-image',
+    'expo-background-task',
+    ['react-native-maps', { androidGoogleMapsApiKey, iosGoogleMapsApiKey }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your location is used to find studios near you. The search happens on your phone.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     [
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },

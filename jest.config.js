@@ -35,6 +35,7 @@ const buildTime = {
   ...shared,
   displayName: 'node',
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!kdbush/)'],
   testMatch: buildTimePaths.map((at) => `<rootDir>/${at.replace(/\/$/, '/**/*.test.ts')}`),
 };
 

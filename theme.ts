@@ -99,3 +99,11 @@ export const tones: Record<Tone, { ground: ColorName; outline: ColorName; ink: C
   caution: { ground: 'cautionGround', outline: 'caution', ink: 'caution' },
   neutral: { ground: 'page', outline: 'hint', ink: 'second' },
 };
+
+export const darkMapStyle = [
+  { elementType: 'geometry', stylers: [{ color: dark.card }] },
+  { elementType: 'labels.text.fill', stylers: [{ color: dark.second }] },
+  { elementType: 'labels.text.stroke', stylers: [{ color: dark.page }] },
+  { featureType: 'road', elementType: 'geometry', stylers: [{ color: light.second }] },
+  { featureType: 'water', elementType: 'geometry', stylers: [{ color: dark.page }] },
+];

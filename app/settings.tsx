@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { DataSettings } from '@/components/settings/DataSettings';
 import { HealthSettings } from '@/components/settings/HealthSettings';
+import { PlaceSettings } from '@/components/settings/PlaceSettings';
 import { ReminderSettings } from '@/components/settings/ReminderSettings';
+import { ThemeSettings } from '@/components/settings/ThemeSettings';
+import { VoiceSettings } from '@/components/settings/VoiceSettings';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -12,6 +16,10 @@ export default function SettingsRoute(): ReactElement {
       <ScrollBody>
         <HealthSettings />
         <ReminderSettings />
+        <PlaceSettings />
+        <VoiceSettings />
+        <ThemeSettings />
+        <DataSettings />
       </ScrollBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { toggleFavourite } from '@/stores/favourites';
+import { clearFavourites, toggleFavourite } from '@/stores/favourites';
 import { useUserData } from '@/stores/userData';
 
 import { useAttempt } from './useAttempt';
@@ -9,4 +9,10 @@ export function useFavourite(poseId: string): { isFavourite: boolean; toggle: ()
     data.favourites.some((favourite) => favourite.poseId === poseId)
   );
   return { isFavourite, toggle: () => void attempt(toggleFavourite(poseId)) };
+}
+
+export function useFavourites(): { count: number; clear: () => void } {
+  const attempt = useAttempt();
+  const count = useUserData(({ data }) => data.favourites.length);
+  return { count, clear: () => void attempt(clearFavourites()) };
 }

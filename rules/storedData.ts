@@ -4,12 +4,18 @@ import type { UserData } from '@/types/userData';
 
 import { DEFAULT_SETTINGS } from './settings';
 import { packMonth, unpackMonthOnUse } from './storedDataMonth';
-import { FavouritesSchema, PlansSchema, SettingsSchema } from './storedDataSchemas';
+import {
+  FavouritesSchema,
+  NewsItemsSchema,
+  PlansSchema,
+  SettingsSchema,
+} from './storedDataSchemas';
 
 export const EMPTY_USER_DATA: UserData = {
   plans: [],
   history: {},
   favourites: [],
+  savedStories: [],
   settings: DEFAULT_SETTINGS,
 };
 
@@ -17,6 +23,7 @@ export const EMPTY_USER_DATA: UserData = {
 const FIELD_SCHEMAS = {
   plans: PlansSchema,
   favourites: FavouritesSchema,
+  savedStories: NewsItemsSchema,
   settings: SettingsSchema,
 } satisfies Record<Exclude<keyof UserData, 'history'>, v.GenericSchema>;
 type Field = keyof typeof FIELD_SCHEMAS;
@@ -51,6 +58,10 @@ export function damageNotice(lostParts: string[]): string {
   if (lostParts.length === 0) {
     return 'Some saved data was damaged. It has been set aside and the last good copy is in use.';
   }
-  const lost = new Set(lostParts.map((part) => (isField(part) ? part : 'practice history')));
+  const lost = new Set(
+    lostParts.map((part) =>
+      isField(part) ? part.replace('savedStories', 'saved stories') : 'practice history'
+    )
+  );
   return `Some saved data was damaged and could not be recovered (${[...lost].join(', ')}). The rest is safe.`;
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { TOPICS, type NewsItem } from '@/types/news';
 import type { Plan } from '@/types/plan';
 import { CONDITIONS } from '@/types/pose';
 import type { Session } from '@/types/session';
@@ -71,3 +72,15 @@ export const SettingsSchema: v.GenericSchema<Settings> = v.object({
   conditions: v.array(v.picklist(CONDITIONS)),
   hidePosesToAvoid: v.boolean(),
 });
+
+export const NewsItemsSchema: v.GenericSchema<NewsItem[]> = v.array(
+  v.object({
+    id: IdSchema,
+    topic: v.picklist(TOPICS),
+    title: v.string(),
+    link: v.string(),
+    source: v.string(),
+    publishedAt: InstantSchema,
+    alsoIn: v.array(v.string()),
+  })
+);

@@ -9,7 +9,16 @@ const config = JSON.parse(
   execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'],
-    { encoding: 'utf8', env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } }
+    {
+      encoding: 'utf8',
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        GOOGLE_MAPS_ANDROID_KEY: 'android-test-key',
+        GOOGLE_MAPS_IOS_KEY: ' ',
+      },
+    }
   )
 );
 const { android, ios } = config._internal.modResults;
@@ -26,7 +35,13 @@ test('Android keeps user data out of cloud backups', () => {
 });
 
 test('the Android manifest asks for no needless permission, and blocks those of libraries', () => {
-  expect(permissions(false).sort()).toEqual(['INTERNET', 'MODIFY_AUDIO_SETTINGS', 'VIBRATE']);
+  expect(permissions(false).sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'VIBRATE',
+  ]);
   expect(permissions(true)).toEqual(
     expect.arrayContaining([
       'SYSTEM_ALERT_WINDOW',
@@ -37,10 +52,19 @@ test('the Android manifest asks for no needless permission, and blocks those of 
   );
 });
 
-test('iOS has no push entitlement, background mode or usage prompt', () => {
+test('iOS has no push entitlement, and asks only for location while in use', () => {
   expect(ios.entitlements).toEqual({});
-  expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
-  expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([]);
+  expect(ios.infoPlist.UIBackgroundModes.sort()).toEqual(['fetch', 'processing']);
+  expect(Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'))).toEqual([
+    'NSLocationWhenInUseUsageDescription',
+  ]);
+});
+
+test('a map key goes from the environment to the manifest, and a blank one counts as none', () => {
+  expect(manifest.application[0]['meta-data'].map(({ $ }) => $['android:value'])).toContain(
+    'android-test-key'
+  );
+  expect(config.extra.hasMapKey).toEqual({ android: true, ios: false });
 });
 
 test('the app has its name and link scheme, and follows the system theme', () => {

@@ -35,3 +35,11 @@ export interface PlaceSource {
   /** Its `distanceM` is 0: the caller knows where the user is. */
   find(placeId: string): Promise<Place | undefined>;
 }
+
+export type Studio = Omit<Place, 'placeId' | 'kind' | 'distanceM' | 'fetchedAt'>;
+
+export interface Dataset {
+  info: DatasetInfo;
+  /** Neighbouring studios within a circle, as JSON that is parsed only when a search reaches it. */
+  blocks: (Coordinates & { radiusM: number; json: string })[];
+}

@@ -1,3 +1,4 @@
+import type { NewsItem } from './news';
 import type { Plan } from './plan';
 import type { Condition } from './pose';
 import type { Session } from './session';
@@ -25,5 +26,6 @@ export interface UserData {
   plans: Plan[];
   history: History;
   favourites: Favourite[];
+  savedStories: NewsItem[];
   settings: Settings;
 }

@@ -1,17 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
+import { LocationGate } from '@/components/places/LocationGate';
+import { NearbyPlaces } from '@/components/places/NearbyPlaces';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useLocation } from '@/hooks/useLocation';
 
 export default function PlacesRoute(): ReactElement {
+  const location = useLocation();
   return (
     <Screen inTab header={<TabHeader title="Places" subtitle="Studios near you" />}>
-      <EmptyState
-        icon="location-outline"
-        title="Not built yet"
-        sentence="The studio finder is not in this version."
-      />
+      {location.position ? (
+        <NearbyPlaces location={location} position={location.position} />
+      ) : (
+        <LocationGate {...location} />
+      )}
     </Screen>
   );
 }

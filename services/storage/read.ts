@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as v from 'valibot';
 
 import { damageNotice, EMPTY_USER_DATA, withPart } from '@/rules/storedData';
+import { checksum } from '@/utils/checksum';
 
 import { NewerDataError, readFailure } from './failures';
 import {
@@ -13,7 +14,7 @@ import {
   setAsideKey,
   type KeyPair,
 } from './keys';
-import { checksum, unseal } from './seal';
+import { unseal } from './seal';
 import { RootSchema, sealRoot, type Root, type Snapshot, type Write } from './snapshot';
 
 type Stored = Map<string, string | null>;

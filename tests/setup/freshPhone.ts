@@ -1,4 +1,6 @@
 import { fakeStorage } from '../fakes/asyncStorage';
+import { fakeFeed } from '../fakes/feed';
+import { fakeLocation } from '../fakes/location';
 import { fakeNetwork } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
 
@@ -7,5 +9,7 @@ jest.mock('zustand', () => jest.requireActual('./zustand'));
 beforeEach(() => {
   fakeStorage.reset();
   fakeNetwork.reset();
+  fakeFeed.reset();
+  fakeLocation.reset();
   fakeNotifications.reset();
 });

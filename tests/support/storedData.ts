@@ -64,6 +64,7 @@ export const SAMPLE_DATA: UserData = [
 ].reduce(withSession, {
   plans: [storedPlan('a'), storedPlan('b')],
   history: {},
+  savedStories: [],
   favourites: [{ poseId: 'cobra', addedAt: '2026-01-02T10:00:00.000Z' }],
   settings: { ...EMPTY_USER_DATA.settings, unit: 'mi', conditions: ['knee'] },
 });
