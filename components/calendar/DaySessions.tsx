@@ -9,7 +9,7 @@ import { formatDay } from '@/rules/schedule/labels';
 import { SessionRow } from './SessionRow';
 
 /** As many rows as fit on a phone under a part of the grid. */
-const ROWS_AT_ONCE = 3;
+const ROWS_AT_ONCE = 2;
 
 export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElement {
   const { day, today, sessions } = calendar;

@@ -28,14 +28,16 @@ const placeOf = (_: Pose, index: number): string => String(index);
 
 interface SlotProps extends Pick<PoseFinderProps, 'renderPose'> {
   pose: Pose;
-  urgent: boolean;
+  index: number;
   height: number;
 }
 
 /** A row below the first screenful follows a keystroke later, and yields to the next one. */
-function Slot({ pose, urgent, height, renderPose }: SlotProps): ReactElement {
-  const settled = useDeferredValue(pose);
-  return <View style={[styles.slot, { height }]}>{renderPose(urgent ? pose : settled)}</View>;
+function Slot({ pose, index, height, renderPose }: SlotProps): ReactElement {
+  const mayWait = index >= FIRST_SCREENFUL && index < 4 * FIRST_SCREENFUL;
+  const settled = useDeferredValue<Pose | null>(pose, mayWait ? null : pose);
+  const shown = index < FIRST_SCREENFUL ? pose : settled;
+  return <View style={[styles.slot, { height }]}>{shown && renderPose(shown)}</View>;
 }
 
 /** The searchable, filterable catalogue. */
@@ -73,12 +75,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
         updateCellsBatchingPeriod={30}
         windowSize={5}
         renderItem={({ item, index }) => (
-          <Slot
-            height={height}
-            pose={item}
-            urgent={index < FIRST_SCREENFUL}
-            renderPose={renderPose}
-          />
+          <Slot height={height} pose={item} index={index} renderPose={renderPose} />
         )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
