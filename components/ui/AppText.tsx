@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useColors } from '@/contexts/ThemeContext';
+import { themedStyles } from '@/contexts/ThemeContext';
 import { typography, type ColorName } from '@/theme';
 
 interface AppTextProps extends TextProps {
@@ -17,14 +17,19 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <Text
       maxFontSizeMultiplier={2}
-      style={[styles[variant], { color: colors[color] }, centred && styles.centred, style]}
+      style={[styles[variant], inks[color], centred && styles.centred, style]}
       {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({ ...typography, centred: { textAlign: 'center' } });
+
+// In a sheet, because the web works out an inline colour again at every render.
+const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
+);

@@ -91,13 +91,11 @@ test('the index finds what a plain scan finds, also across the 180th meridian', 
       .noBias(fc.integer({ min: -3000, max: 3000 }))
       .map((n) => Math.sign(n || 1) * 180 - n / 1e4),
   });
-  const studios = fc
-    .sample(point, { seed: 5, numRuns: 1500 })
-    .map((at, index) => ({
-      ...at,
-      name: `S${index}`,
-      kinds: [['yoga'], ['fitness'], ['yoga', 'fitness']][index % 3],
-    }));
+  const studios = fc.sample(point, { seed: 5, numRuns: 1500 }).map((at, index) => ({
+    ...at,
+    name: `S${index}`,
+    kinds: [['yoga'], ['fitness'], ['yoga', 'fitness']][index % 3],
+  }));
   const dataset = packDataset(studios, {});
   const source = createPlaceSource(() => dataset);
   await fc.assert(
