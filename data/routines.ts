@@ -184,11 +184,9 @@ export const ROUTINES: readonly Routine[] = [
     items: [
       { poseId: 'mountain', holdSec: 30 },
       { poseId: 'upward-salute', holdSec: 20 },
-      { poseId: 'standing-side-bend', holdSec: 20 },
       { poseId: 'chair', holdSec: 20 },
       { poseId: 'warrior-1', holdSec: 30 },
       { poseId: 'warrior-2', holdSec: 30 },
-      { poseId: 'extended-side-angle', holdSec: 20 },
       { poseId: 'triangle', holdSec: 30 },
       { poseId: 'wide-legged-forward-bend', holdSec: 30 },
       { poseId: 'plank', holdSec: 20 },

@@ -56,7 +56,7 @@ export function withSession(data: UserData, session: Session): UserData {
   return { ...data, history: { ...data.history, [month]: sessions } };
 }
 
-/** Two plans, two months of history, a favourite and a changed setting. */
+/** Two plans, two months of history, a favourite, a saved story and a changed setting. */
 export const SAMPLE_DATA: UserData = [
   doneSession('a', '2026-01-05'),
   doneSession('a', '2026-02-02'),
@@ -64,7 +64,17 @@ export const SAMPLE_DATA: UserData = [
 ].reduce(withSession, {
   plans: [storedPlan('a'), storedPlan('b')],
   history: {},
-  savedStories: [],
+  savedStories: [
+    {
+      id: 'a1',
+      topic: 'yoga',
+      title: 'Stretch',
+      link: 'https://example.com/a',
+      source: 'Example Post',
+      publishedAt: '2026-01-02T10:00:00.000Z',
+      alsoIn: [],
+    },
+  ],
   favourites: [{ poseId: 'cobra', addedAt: '2026-01-02T10:00:00.000Z' }],
   settings: { ...EMPTY_USER_DATA.settings, unit: 'mi', conditions: ['knee'] },
 });
