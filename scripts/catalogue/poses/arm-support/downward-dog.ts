@@ -38,9 +38,9 @@ export default {
       camera: { turn: -82, tilt: 8 },
       pelvis: { up: 'forward 18 down', front: 'down 18 back' },
       arms: { upper: 'forward 22 down', fingers: 'forward' },
-      legs: { upper: 'down 2 back', lower: 'down 16 back', toes: 'forward' },
+      legs: { upper: 'down 10 forward', lower: 'down 18 back', toes: 'forward' },
       mat: ['sole'],
-      facts: [{ inLine: ['wrist', 'shoulder', 'hip'] }],
+      facts: [{ bend: 'knee', degrees: 28 }, { inLine: ['wrist', 'shoulder', 'hip'] }],
       props: [
         { prop: 'chair', facing: 'back', seat: ['palm'], shift: { cm: 8, toward: 'forward' } },
       ],

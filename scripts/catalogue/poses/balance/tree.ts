@@ -63,6 +63,7 @@ export default {
   },
   posture: {
     camera: { turn: -8, tilt: 6 },
+    range: 'advanced',
     arms: {
       upper: 'down 25 out 15 forward',
       lower: 'in 35 forward 12 up',
@@ -70,10 +71,12 @@ export default {
       fingers: 'up',
     },
     leftLeg: { upper: 'down 4 in', toes: 'forward' },
-    rightLeg: { upper: 'down 55 out 20 forward', lower: 'in 15 up', sole: 'in', toes: 'down' },
+    rightLeg: { upper: 'down 52 out 25 forward', lower: 'in 25 up', sole: 'in', toes: 'down' },
     mat: ['left sole'],
     facts: [
-      { touch: 'right sole', to: 'left inner thigh' },
+      { touch: 'right sole', to: 'left thigh', from: 'right' },
+      { place: 'right big toe', cm: 10, toward: 'up', of: 'left knee' },
+      { level: 'hip line' },
       { together: 'palm' },
       { aim: 'trunk', along: 'up' },
       { level: 'shoulder line' },

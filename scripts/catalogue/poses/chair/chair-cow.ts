@@ -34,7 +34,7 @@ export default {
     camera: { turn: -78, tilt: 6 },
     pelvis: { up: 'up 28 forward', front: 'forward' },
     spine: { bend: -56 },
-    head: { bend: -20 },
+    head: { gaze: 'forward 20 up' },
     arms: {
       upper: 'down 10 back 8 out',
       lower: 'forward 40 down 8 in',

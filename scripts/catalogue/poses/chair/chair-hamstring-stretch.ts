@@ -58,7 +58,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -72, tilt: 8 },
+    camera: { turn: -80, tilt: 8 },
     pelvis: { up: 'up 28 forward', front: 'forward' },
     head: { bend: -8 },
     leftLeg: { upper: 'forward 9 down', lower: 'down', toes: 'forward' },
@@ -76,7 +76,8 @@ export default {
       { touch: 'left palm', to: 'left front of thigh' },
       { touch: 'right palm', to: 'left top of knee' },
       { aim: 'trunk', along: 'up 28 forward' },
+      { level: 'hip line' },
     ],
-    props: [{ prop: 'chair', facing: 'forward', seat: ['seat'], shift: { cm: 9, toward: 'back' } }],
+    props: [{ prop: 'chair', facing: 'forward', seat: ['seat'], shift: { cm: 4, toward: 'back' } }],
   },
 } satisfies PoseSource;

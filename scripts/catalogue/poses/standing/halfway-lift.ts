@@ -79,11 +79,13 @@ export default {
     spine: { bend: 2 },
     head: { gaze: 'down 12 forward' },
     arms: { upper: 'down 44 back', fingers: 'down' },
-    legs: { upper: 'down 14 forward', lower: 'down', toes: 'forward' },
+    legs: { upper: 'down 16 forward', lower: 'down 4 back', toes: 'forward' },
     mat: ['sole'],
     facts: [
       { touch: 'palm', to: 'shin', from: 'forward' },
-      { place: 'wrist', cm: 4, toward: 'down', of: 'knee' },
+      { place: 'wrist', cm: 3, toward: 'down', of: 'knee' },
+      { bend: 'knee', degrees: 18 },
+      { level: 'trunk' },
     ],
   },
 } satisfies PoseSource;

@@ -45,8 +45,9 @@ export default {
   advice: { neck: 'Look down at the floor.' },
   posture: {
     camera: { turn: -70, tilt: 8 },
+    range: 'advanced',
     pelvis: { up: 'forward 35 up', front: 'down 35 forward 8 right' },
-    spine: { bend: 18, twist: -62, side: -8 },
+    spine: { bend: 14, twist: -78, side: -8 },
     head: { gaze: 'right 10 up' },
     leftArm: {
       upper: 'down 40 right 15 back',
@@ -67,6 +68,7 @@ export default {
       { together: 'palm' },
       { together: 'knee' },
       { touch: 'left elbow', to: 'right thigh', from: 'right' },
+      { aim: 'right upper arm', along: 'right 35 up 25 back' },
     ],
   },
 } satisfies PoseSource;

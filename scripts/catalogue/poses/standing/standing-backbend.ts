@@ -65,7 +65,7 @@ export default {
     camera: { turn: -84, tilt: 6 },
     pelvis: { up: 'up 6 back', front: 'forward' },
     spine: { lowerBack: { bend: -8 }, midBack: { bend: -16 }, chest: { bend: -16 } },
-    head: { gaze: 'forward 45 up' },
+    head: { gaze: 'forward 30 up' },
     arms: {
       upper: 'down 45 back 12 out',
       lower: 'down 50 forward 18 in',

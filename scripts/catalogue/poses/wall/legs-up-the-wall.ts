@@ -48,7 +48,7 @@ export default {
           prop: 'blanket',
           under: ['back of head'],
           across: true,
-          shift: { cm: 10, toward: 'back' },
+          shift: { cm: 5, toward: 'back' },
         },
       ],
     },

@@ -50,7 +50,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: 122, tilt: 10 },
+    camera: { turn: 140, tilt: 12 },
     pelvis: { up: 'up', front: 'forward 30 left' },
     spine: { twist: 14 },
     head: { twist: 35 },
