@@ -8,7 +8,7 @@ const mudra: MudraSource = {
   difficulty: 'beginner',
   bodyAreas: ['hands', 'arms', 'shoulders'],
   imageDescription:
-    'Two level hands, seen from above, with their bent fingers hooked together. The left palm faces away from the chest, the right palm faces it, and the forearms point to opposite sides.',
+    'Two level hands, seen as you look down at your own, with their bent fingers hooked together. The left palm faces away from the chest, the right palm faces it, and the forearms point to opposite sides.',
   steps: [
     'Hold your left hand in front of your chest, palm facing out and thumb down, and bend its fingers.',
     'Turn your right palm toward you, and hook its fingers into the left ones.',
@@ -74,7 +74,7 @@ const mudra: MudraSource = {
       ['right middle tip', 'left ring base'],
       ['left middle tip', 'right ring base'],
     ],
-    camera: { turn: 28, tilt: 70 },
+    camera: { turn: 180, tilt: 42 },
   },
 };
 

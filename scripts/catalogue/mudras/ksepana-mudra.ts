@@ -1,5 +1,13 @@
 import type { MudraSource } from '@/scripts/catalogue/source';
+import type { HandPose } from '@/scripts/illustration/hand/anatomy';
 import { POINTING_CLASP } from '@/scripts/illustration/hand/startingPoints';
+
+/** Closer than the usual clasp, so that only the index fingers stand out. */
+const CLOSE_FINGERS = {
+  middle: [8, 60, 72, 26],
+  ring: [0, 60, 74, 26],
+  little: [-5, 60, 66, 32],
+} satisfies Partial<HandPose>;
 
 const mudra: MudraSource = {
   id: 'ksepana-mudra',
@@ -35,9 +43,18 @@ const mudra: MudraSource = {
   suggestedMinutes: 2,
   gesture: {
     ...POINTING_CLASP,
+    right: {
+      ...POINTING_CLASP.right,
+      pose: { ...POINTING_CLASP.right.pose, ...CLOSE_FINGERS, thumb: [60, 34, -10, 45, 30] },
+    },
+    left: {
+      ...POINTING_CLASP.left,
+      pose: { ...POINTING_CLASP.left.pose, ...CLOSE_FINGERS, thumb: [52, 20, -10, 45, 35] },
+    },
     contacts: [...POINTING_CLASP.contacts, ['right index middle', 'left index middle']],
-    pitch: -95,
-    camera: { turn: -35, tilt: 0 },
+    marks: [['right index tip', 'left index tip']],
+    pitch: -90,
+    camera: { turn: 38, tilt: -14 },
   },
 };
 

@@ -32,7 +32,7 @@ export default {
     imageDescription:
       'A person lunges with the left knee on the mat and both hands on blocks inside the right foot, arms straight.',
     posture: {
-      camera: { turn: 56, tilt: 14 },
+      camera: { turn: 32, tilt: 16 },
       range: 'advanced',
       pelvis: { up: 'forward 42 up', front: 'down' },
       spine: { bend: -5 },

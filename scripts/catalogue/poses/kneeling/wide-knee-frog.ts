@@ -55,7 +55,7 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: -166, tilt: 40 },
+    camera: { turn: -118, tilt: 52 },
     range: 'advanced',
     pelvis: { up: 'forward 4 up', front: 'down' },
     head: { gaze: 'down 15 forward' },

@@ -11,6 +11,10 @@ export default {
     'half twist',
     'one leg seated twist',
     'vakrasan',
+    // Many classes teach this shape as Marichi III, whose full form binds the arms round the knee.
+    'unbound marichi iii',
+    'unbound marichyasana 3',
+    'unbound marichyasana c',
   ],
   difficulty: 'beginner',
   family: 'seated',
@@ -48,7 +52,7 @@ export default {
     pregnancy: 'Turn the other way, away from your raised knee, so that your belly has room.',
   },
   posture: {
-    camera: { turn: -14, tilt: 22 },
+    camera: { turn: -22, tilt: 20 },
     spine: { twist: -50 },
     head: { twist: -55 },
     leftLeg: { upper: 'forward 3 down', toes: 'up' },
@@ -64,7 +68,7 @@ export default {
     facts: [
       { touch: 'left palm', to: 'right knee', from: 'forward 40 right' },
       { aim: 'trunk', along: 'up' },
-      { place: 'right ankle', cm: 25, toward: 'right', of: 'left knee' },
+      { place: 'right ankle', cm: 18, toward: 'right', of: 'left knee' },
       { place: 'right knee', cm: 0, toward: 'right', of: 'right ankle' },
     ],
   },
