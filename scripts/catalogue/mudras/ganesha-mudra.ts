@@ -42,11 +42,11 @@ const mudra: MudraSource = {
   gesture: {
     right: {
       pose: {
-        thumb: [44, 1, -3, 16, 13],
-        index: [-4, 19, 81, 48],
+        thumb: [26, 30, 0, 24, 22],
+        index: [-4, 28, 92, 55],
         middle: [2, 29, 88, 57],
         ring: [4, 20, 96, 54],
-        little: [2, 6, 65, 49],
+        little: [4, 16, 82, 55],
         cup: 1,
       },
       at: [-10.1, 0.3, 3],
@@ -56,11 +56,11 @@ const mudra: MudraSource = {
     },
     left: {
       pose: {
-        thumb: [37, 10, 4, 14, 9],
-        index: [-4, 21, 78, 54],
+        thumb: [26, 30, 0, 24, 22],
+        index: [-4, 28, 92, 55],
         middle: [2, 30, 88, 57],
         ring: [5, 21, 96, 58],
-        little: [2, 8, 66, 48],
+        little: [4, 16, 82, 55],
         cup: 0,
       },
       at: [10.2, 0.7, -4.5],
@@ -73,8 +73,10 @@ const mudra: MudraSource = {
       ['right ring end', 'left middle end'],
       ['right middle tip', 'left ring base'],
       ['left middle tip', 'right ring base'],
+      ['right index end', 'left little middle'],
+      ['left index end', 'right little middle'],
     ],
-    camera: { turn: 180, tilt: 42 },
+    camera: { turn: 180, tilt: 56 },
   },
 };
 

@@ -4,9 +4,9 @@ import { POINTING_CLASP } from '@/scripts/illustration/hand/startingPoints';
 
 /** Closer than the usual clasp, so that only the index fingers stand out. */
 const CLOSE_FINGERS = {
-  middle: [8, 60, 72, 26],
-  ring: [0, 60, 74, 26],
-  little: [-5, 60, 66, 32],
+  middle: [6, 78, 76, 30],
+  ring: [2, 78, 76, 30],
+  little: [2, 76, 66, 36],
 } satisfies Partial<HandPose>;
 
 const mudra: MudraSource = {
@@ -45,16 +45,34 @@ const mudra: MudraSource = {
     ...POINTING_CLASP,
     right: {
       ...POINTING_CLASP.right,
-      pose: { ...POINTING_CLASP.right.pose, ...CLOSE_FINGERS, thumb: [60, 34, -10, 45, 30] },
+      pose: {
+        ...POINTING_CLASP.right.pose,
+        ...CLOSE_FINGERS,
+        thumb: [60, 34, -10, 45, 30],
+        index: [4, 18, -5, -8],
+      },
     },
     left: {
       ...POINTING_CLASP.left,
-      pose: { ...POINTING_CLASP.left.pose, ...CLOSE_FINGERS, thumb: [52, 20, -10, 45, 35] },
+      pose: {
+        ...POINTING_CLASP.left.pose,
+        ...CLOSE_FINGERS,
+        thumb: [52, 20, -10, 45, 35],
+        index: [16, 18, -5, -8],
+      },
     },
-    contacts: [...POINTING_CLASP.contacts, ['right index middle', 'left index middle']],
+    contacts: [
+      ...POINTING_CLASP.contacts,
+      ['right index middle', 'left index middle'],
+      ['right index base', 'left index base'],
+      ['right middle tip', 'left palm'],
+      ['left middle tip', 'right palm'],
+      ['right ring tip', 'left palm'],
+      ['left ring tip', 'right palm'],
+    ],
     marks: [['right index tip', 'left index tip']],
     pitch: -90,
-    camera: { turn: 38, tilt: -14 },
+    camera: { turn: 4, tilt: 0 },
   },
 };
 

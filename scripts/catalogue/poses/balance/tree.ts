@@ -10,11 +10,11 @@ export default {
   bodyAreas: ['feet', 'hips', 'core'],
   twoSided: true,
   imageDescription:
-    'A person balances on the left leg with the right foot against the inner thigh, knee out to the side and palms together at the chest.',
+    'A person balances on the left leg with the right foot against the inner calf, well below the knee, the right knee out to the side and palms together at the chest.',
   steps: [
     'Stand tall and fix your eyes on something still in front of you.',
     'Shift your weight onto your left foot, and turn your right knee out to the side.',
-    'Place your right sole against your left inner thigh, or lower down on your calf. Keep it off the knee.',
+    'Place your right sole against your left inner calf, or higher up on your thigh. Keep it off the knee.',
     'Press your foot and leg into each other, and bring your palms together at your chest.',
     'Breathe evenly. If you wobble, touch your toes down and start again.',
     'Turn your right knee forward and lower your foot as you breathe out.',
@@ -63,7 +63,6 @@ export default {
   },
   posture: {
     camera: { turn: -8, tilt: 6 },
-    range: 'advanced',
     arms: {
       upper: 'down 25 out 15 forward',
       lower: 'in 35 forward 12 up',
@@ -71,11 +70,16 @@ export default {
       fingers: 'up',
     },
     leftLeg: { upper: 'down 4 in', toes: 'forward' },
-    rightLeg: { upper: 'down 52 out 25 forward', lower: 'in 25 up', sole: 'in', toes: 'down' },
+    rightLeg: {
+      upper: 'down 42 out 22 forward',
+      lower: 'in 30 down 15 back',
+      sole: 'in',
+      toes: 'down',
+    },
     mat: ['left sole'],
     facts: [
-      { touch: 'right sole', to: 'left thigh', from: 'right' },
-      { place: 'right big toe', cm: 10, toward: 'up', of: 'left knee' },
+      { touch: 'right sole', to: 'left shin', from: 'right' },
+      { place: 'right heel', cm: 11, toward: 'down', of: 'left knee' },
       { level: 'hip line' },
       { together: 'palm' },
       { aim: 'trunk', along: 'up' },
