@@ -7,20 +7,12 @@ const shared = {
 
 const buildTimePaths = ['scripts/', 'tests/config.test.ts', 'tests/lint.test.ts'];
 
-// Metro bundles this source. In the CommonJS build, Babel cannot tell which callbacks are worklets.
-const gestureHandlerSource = {
-  '^(react-native-gesture-handler)$': '$1/src',
-  '^(react-native-gesture-handler)/ReanimatedSwipeable$': '$1/src/components/ReanimatedSwipeable',
-  '^(react-native-gesture-handler)/jest-utils$': '$1/src/jestUtils',
-};
-
 const phone = (platform) => ({
   ...shared,
   displayName: platform,
   preset: `jest-expo/${platform}`,
   moduleNameMapper: {
     ...shared.moduleNameMapper,
-    ...gestureHandlerSource,
     // The preset picks the ES module build, which it does not transform.
     '^uuid$': require.resolve('uuid'),
   },

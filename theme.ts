@@ -63,7 +63,7 @@ export type Scheme = keyof typeof palettes;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const radius = { sm: 6, md: 10, lg: 16, pill: 999 } as const;
-export const duration = { fast: 150, normal: 250, slow: 300 } as const;
+export const duration = { fast: 150, slow: 300 } as const;
 
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 720;
@@ -74,6 +74,7 @@ export const fonts = {
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
+  icons: 'ionicons',
 } as const;
 
 export const typography = {

@@ -1,7 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { palettes, type Colors, type Scheme } from '@/theme';
+import { palettes, tones, type Colors, type Scheme } from '@/theme';
 
 const SchemeContext = createContext<Scheme>('light');
 
@@ -36,3 +36,18 @@ export function themedStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
     return sheetFor(useScheme());
   };
 }
+
+/** The text colours, by name. In a sheet, because an inline colour is worked out at every render. */
+export const useInks = themedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
+);
+
+/** The ground and outline of each tone. */
+export const useToneStyles = themedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(tones).map(([name, { ground, outline }]) => [
+      name,
+      { backgroundColor: colors[ground], borderColor: colors[outline] },
+    ])
+  )
+);

@@ -87,15 +87,8 @@ test('Acceptance check 7: Delete plan', async ({ page }) => {
 test('a dragged order is saved', async ({ page }) => {
   await fillNewPlan(page, ['Monday']);
   await button(page, 'Add poses').scrollIntoViewIfNeeded();
-  const handle = page
-    .getByTestId('plan-item')
-    .filter({ hasText: 'Tree' })
-    .getByTestId('drag-handle');
-  // The list ignores a drag until it has measured its rows, and gives no sign of when that is.
-  await expect(async () => {
-    await drag(page, handle, { x: 0, y: -150 });
-    await expect(button(page, 'Move Tree up')).toBeDisabled({ timeout: 2000 });
-  }).toPass({ timeout: 20_000 });
+  await drag(page, page.getByTestId('drag-handle').nth(1), { x: 0, y: -150 });
+  await expect(button(page, 'Move Tree up')).toBeDisabled();
   await button(page, 'Save').click();
   await expect(page).toHaveURL('/plans');
   await page.reload();

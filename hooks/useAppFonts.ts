@@ -2,8 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 
 import { fonts } from '@/theme';
 
@@ -12,8 +11,11 @@ const FILES = {
   [fonts.medium]: Inter_500Medium,
   [fonts.semibold]: Inter_600SemiBold,
   [fonts.bold]: Inter_700Bold,
-  ...Ionicons.font,
+  [fonts.icons]: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
 };
+
+/** A failure is met again by `useAppFonts`. */
+export const preloadFonts = (): void => void loadAsync(FILES).catch(() => undefined);
 
 /** True once text can be drawn: if a font fails to load, the system's takes its place. */
 export function useAppFonts(): boolean {

@@ -2,14 +2,11 @@ import { useMemo, useState } from 'react';
 
 import { monthOf, type Month } from '@/rules/days';
 import { monthMarks } from '@/rules/schedule/marks';
-import { oneMonth } from '@/rules/schedule/oneMonth';
 import { sessionsOn } from '@/rules/schedule/sessions';
 import { useToday } from '@/stores/today';
 import { useUserData } from '@/stores/userData';
 import type { Day } from '@/types/plan';
 import type { DayMark, Session } from '@/types/session';
-
-import { useSchedule } from './useCalendarSummary';
 
 export interface CalendarView {
   today: Day;
@@ -24,12 +21,11 @@ export interface CalendarView {
 export function useCalendar(): CalendarView {
   const today = useToday();
   const [chosen, chooseDay] = useState<Day | null>(null);
-  const schedule = useSchedule();
+  const schedule = useUserData(({ data }) => data);
   const day = chosen ?? today;
   const month = monthOf(day);
-  const shown = useMemo(() => oneMonth(schedule, month), [schedule, month]);
-  const marks = useMemo(() => monthMarks(shown, month, today), [shown, month, today]);
-  const sessions = useMemo(() => sessionsOn(shown, day), [shown, day]);
+  const marks = useMemo(() => monthMarks(schedule, month, today), [schedule, month, today]);
+  const sessions = useMemo(() => sessionsOn(schedule, day), [schedule, day]);
   return { today, day, month, marks, sessions, chooseDay };
 }
 

@@ -51,4 +51,5 @@ export function usePlace(placeId: string): Place | null | undefined {
   return isError ? null : data;
 }
 
-export const useDatasetInfo = (): DatasetInfo => datasetInfo();
+export const useDatasetInfo = (): DatasetInfo | undefined =>
+  useQuery({ queryKey: ['dataset'], queryFn: datasetInfo }, queryClient).data;

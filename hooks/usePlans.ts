@@ -46,7 +46,7 @@ interface PlanActions {
 export function usePlanActions(): PlanActions {
   const attempt = useAttempt();
   const showToast = useToast();
-  const hasRoom = usePlans().length < MAX_PLANS;
+  const hasRoom = useUserData(({ data }) => data.plans.length < MAX_PLANS);
   const report = async (write: Promise<void>, text: string): Promise<void> => {
     if (await attempt(write)) showToast({ text });
   };

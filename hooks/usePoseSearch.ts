@@ -18,6 +18,9 @@ export interface PoseSearch extends SortedMatches {
   nearMiss: boolean;
 }
 
+/** A near miss needs both indexes, so this builds them before the first key. */
+export const prepareSearch = (): void => void setTimeout(() => search('shavasaan pse'));
+
 export function usePoseSearch(): PoseSearch {
   const [query, setQuery] = useState('');
   const [kind, setKind] = useState<PoseKind>('pose');

@@ -6,10 +6,10 @@ import { completedCount } from '@/rules/schedule/sessions';
 import { COURSE, LESSONS } from '@/services/routines';
 import { savePlan } from '@/stores/plans';
 import { useToday } from '@/stores/today';
-import { useUserData } from '@/stores/userData';
 import type { Lesson } from '@/types/routine';
 
 import { useAttempt } from './useAttempt';
+import { useUnhurriedData } from './useUnhurriedData';
 
 export interface CourseProgress {
   lessons: Lesson[];
@@ -21,7 +21,7 @@ export interface CourseProgress {
 
 /** Progress through the newest plan that follows the course. */
 export function useCourseProgress(): CourseProgress {
-  const data = useUserData((state) => state.data);
+  const data = useUnhurriedData();
   const today = useToday();
   const attempt = useAttempt();
   const showToast = useToast();

@@ -1,8 +1,11 @@
 import { useCallback } from 'react';
 
 import { confirmByTouch } from '@/services/haptics';
+import { secondsOfSession } from '@/services/routines';
 import { setSessionStatus } from '@/stores/sessions';
-import type { SessionStatus } from '@/types/session';
+import { useUserData } from '@/stores/userData';
+import type { Day } from '@/types/plan';
+import type { Session, SessionStatus } from '@/types/session';
 
 import { useAttempt } from './useAttempt';
 
@@ -19,4 +22,15 @@ export function useSessionStatus(): ChangeStatus {
     },
     [attempt]
   );
+}
+
+/** The estimate is stored with the tick, so that a later edit of the plan changes no past week. */
+export function useTick(): (session: Session, today: Day) => void {
+  const changeStatus = useSessionStatus();
+  return (session, today) =>
+    void changeStatus(
+      session.id,
+      'done',
+      secondsOfSession(useUserData.getState().data, session, today)
+    );
 }

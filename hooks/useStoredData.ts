@@ -7,12 +7,12 @@ interface StoredData extends Pick<UserDataState, 'status' | 'notice'> {
   dismissNotice: () => void;
 }
 
-const load = (): void => void loadUserData();
+export const loadStoredData = (): void => void loadUserData();
 
 /** Loads the user's data, and says how that went. */
 export function useStoredData(): StoredData {
-  useEffect(load, []);
+  useEffect(loadStoredData, []);
   const status = useUserData((state) => state.status);
   const notice = useUserData((state) => state.notice);
-  return { status, notice, retry: load, dismissNotice };
+  return { status, notice, retry: loadStoredData, dismissNotice };
 }

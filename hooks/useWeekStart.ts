@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { readWeekStart } from '@/services/weekStart';
 import { watchToday } from '@/stores/today';
@@ -6,5 +6,7 @@ import type { Weekday } from '@/types/plan';
 
 /** Read again on each return to the app, since the user changes it in the system's settings. */
 export function useWeekStart(): Weekday {
-  return useSyncExternalStore(watchToday, readWeekStart);
+  const [weekStart, setWeekStart] = useState(readWeekStart);
+  useEffect(() => watchToday(() => setWeekStart(readWeekStart())), []);
+  return weekStart;
 }

@@ -42,7 +42,8 @@ export function encodeChangedParts(before: UserData, after: UserData): Map<strin
     changed.set(field, JSON.stringify(v.parse(FIELD_SCHEMAS[field], after[field])));
   }
   for (const [month, sessions] of Object.entries(after.history)) {
-    if (sessions !== before.history[month]) changed.set(month, packMonth(month, sessions));
+    const stored = before.history[month];
+    if (sessions !== stored) changed.set(month, packMonth(month, sessions, stored));
   }
   return changed;
 }

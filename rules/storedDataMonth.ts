@@ -43,16 +43,19 @@ function unpackInstant(packed: number | string | null, date: string): string | n
 
 /**
  * Sessions that share a plan, name, time and item count become one group of short rows,
- * which keeps years of history inside Android's 6 MB. Throws on an invalid session.
+ * which keeps years of history inside Android's 6 MB. Throws on an invalid session,
+ * and takes those that are also in `checked` as valid.
  */
-export function packMonth(month: string, sessions: MonthSessions): string {
+export function packMonth(
+  month: string,
+  sessions: MonthSessions,
+  checked: MonthSessions = {}
+): string {
   if (!/^\d{4}-\d{2}$/.test(month)) throw new Error(`${month} is not a month`);
   const groups = new Map<string, v.InferOutput<typeof GroupSchema>>();
   for (const [key, session] of Object.entries(sessions)) {
-    const { id, planId, date, status, completedAt, name, time, itemCount, durationSec } = v.parse(
-      SessionSchema,
-      session
-    );
+    const { id, planId, date, status, completedAt, name, time, itemCount, durationSec } =
+      session === checked[key] ? session : v.parse(SessionSchema, session);
     if (key !== id || !date.startsWith(month)) throw new Error(`Session ${id} is misfiled`);
     const shared = JSON.stringify([planId, name, time, itemCount]);
     const group = groups.get(shared) ?? [planId, name, time, itemCount, []];

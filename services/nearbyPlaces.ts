@@ -47,9 +47,12 @@ export async function nearbyPlaces(
   force: boolean
 ): Promise<Nearby> {
   const name = `places/${kind}/${radiusM}`;
-  const dataset = datasetInfo().importedAt;
+  const dataset = await datasetInfo().then(
+    ({ importedAt }) => importedAt,
+    () => undefined
+  );
   const stored = await readCache(name, CacheSchema);
-  const cache = stored?.dataset === dataset ? stored : null;
+  const cache = !dataset || stored?.dataset === dataset ? stored : null;
   const cached = (cache?.places ?? [])
     .map((place) => ({ ...place, distanceM: distanceM(from, place) }))
     .filter((place) => place.distanceM <= radiusM)

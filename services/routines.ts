@@ -5,10 +5,12 @@ import { adapt } from '@/rules/routines/adapt';
 import { lessonsBefore, lessonsOf } from '@/rules/routines/course';
 import { findPractice, type Practice } from '@/rules/routines/practice';
 import type { Schedule } from '@/rules/schedule/sessions';
+import { estimateSeconds } from '@/rules/session/duration';
 import type { Day, Plan, PlanItem } from '@/types/plan';
 import type { Condition } from '@/types/pose';
 import type { RoutineItem } from '@/types/routine';
 import type { Session } from '@/types/session';
+import type { UserData } from '@/types/userData';
 
 import { CATALOGUE, findPose } from './catalogue';
 
@@ -44,4 +46,9 @@ export function itemsOfSession(
       holdSec,
     }))
   );
+}
+
+export function secondsOfSession(data: UserData, session: Session, today: Day): number {
+  const { conditions, voice } = data.settings;
+  return estimateSeconds(itemsOfSession(data, session, conditions, today) ?? [], findPose, voice);
 }

@@ -1,9 +1,8 @@
 import { createPlaceSource } from '@/rules/places/search';
-import type { Dataset, DatasetInfo } from '@/types/place';
+import type { DatasetInfo } from '@/types/place';
 
-// Read on first use. metro.config.js puts the imported dataset in the sample's place.
-const load = (): Dataset => require('@/data/studios/sample.json');
+import { loadDataset } from './studioDataset';
 
-export const placeSource = createPlaceSource(load);
+export const placeSource = createPlaceSource(loadDataset);
 
-export const datasetInfo = (): DatasetInfo => load().info;
+export const datasetInfo = async (): Promise<DatasetInfo> => (await loadDataset()).info;

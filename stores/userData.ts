@@ -56,7 +56,7 @@ async function refresh(reusable: Snapshot | null): Promise<Snapshot> {
 /** Reads stored data into the store. The outcome is in `status`; call again to retry. */
 export function loadUserData(): Promise<void> {
   return enqueue(async () => {
-    await refresh(null);
+    await refresh(useUserData.getState().status === 'ready' ? known : null);
   }).catch(() => undefined);
 }
 

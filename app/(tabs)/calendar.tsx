@@ -1,38 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MonthAndDay } from '@/components/calendar/MonthAndDay';
-import { Progress } from '@/components/calendar/Progress';
-import { TodayCard } from '@/components/calendar/TodayCard';
-import { RoutineShelf } from '@/components/routines/RoutineShelf';
-import { Button } from '@/components/ui/Button';
-import { IconButton } from '@/components/ui/IconButton';
-import { Screen } from '@/components/ui/Screen';
-import { ScrollBody } from '@/components/ui/ScrollBody';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { useCalendarOverview } from '@/hooks/useCalendar';
+import { CalendarScreen } from '@/components/calendar/CalendarScreen';
+import { Ahead } from '@/components/shell/Ahead';
 
 export default function CalendarRoute(): ReactElement {
-  const { today, hasPlans, hasHistory } = useCalendarOverview();
-  const header = (
-    <TabHeader title="Calendar" subtitle="Your practice, day by day">
-      <Button variant="plain" icon="list" title="Plans" onPress={() => router.navigate('/plans')} />
-      <IconButton
-        icon="settings-outline"
-        label="Settings"
-        onPress={() => router.navigate('/settings')}
-      />
-    </TabHeader>
-  );
   return (
-    <Screen inTab header={header}>
-      <ScrollBody>
-        {hasPlans && <TodayCard today={today} />}
-        <MonthAndDay />
-        {!hasPlans && <RoutineShelf />}
-        {(hasPlans || hasHistory) && <Progress today={today} />}
-        {hasPlans && <RoutineShelf />}
-      </ScrollBody>
-    </Screen>
+    <Ahead>
+      <CalendarScreen />
+    </Ahead>
   );
 }

@@ -2,6 +2,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Later } from '@/components/ui/Later';
 import type { CalendarView } from '@/hooks/useCalendar';
 import { usePlanActions } from '@/hooks/usePlans';
 import { formatDay } from '@/rules/schedule/labels';
@@ -20,14 +21,16 @@ export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElem
     sessions.length > ROWS_AT_ONCE && settled[0]?.date !== day
       ? [...sessions.slice(0, ROWS_AT_ONCE), ...settled.slice(ROWS_AT_ONCE)]
       : sessions;
+  const cards = rows.map((session, place) => (
+    <SessionRow key={place} session={session} today={today} />
+  ));
   return (
     <>
       <AppText role="heading" aria-level={2} variant="subheading">
         {formatDay(day)}
       </AppText>
-      {rows.map((session, position) => (
-        <SessionRow key={position} session={session} today={today} />
-      ))}
+      {cards.slice(0, ROWS_AT_ONCE)}
+      <Later>{cards.slice(ROWS_AT_ONCE)}</Later>
       {sessions.length === 0 && (
         <>
           <AppText color="second">No sessions. Create a plan to schedule practice.</AppText>

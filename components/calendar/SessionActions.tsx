@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
-import { useEstimate } from '@/hooks/useCalendarSummary';
-import { useSessionStatus } from '@/hooks/useSessionStatus';
+import { useSessionStatus, useTick } from '@/hooks/useSessionStatus';
 import { canMarkDone } from '@/rules/schedule/sessions';
 import { space } from '@/theme';
 import type { Day } from '@/types/plan';
@@ -18,13 +17,11 @@ interface SessionActionsProps {
 
 export function SessionActions({ session, today }: SessionActionsProps): ReactElement {
   const changeStatus = useSessionStatus();
-  const estimate = useEstimate();
+  const tick = useTick();
   const { id, name, status } = session;
   const done = status === 'done';
   const skipped = status === 'skipped';
-  // The estimate is stored with the tick, so that a later edit of the plan changes no past week.
-  const toggleDone = (): void =>
-    void (done ? changeStatus(id, 'pending') : changeStatus(id, 'done', estimate(session)));
+  const toggleDone = (): void => void (done ? changeStatus(id, 'pending') : tick(session, today));
   return (
     <>
       {!done && (

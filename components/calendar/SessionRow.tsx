@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -27,6 +28,10 @@ interface SessionRowProps {
   session: Session;
   today: Day;
 }
+
+// A planned session is a new object after every change, though mostly an equal one.
+const isSame = (a: SessionRowProps, b: SessionRowProps): boolean =>
+  a.today === b.today && shallow(a.session, b.session);
 
 export const SessionRow = memo(function SessionRow({
   session,
@@ -55,7 +60,7 @@ export const SessionRow = memo(function SessionRow({
       <SessionActions session={session} today={today} />
     </Card>
   );
-});
+}, isSame);
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0, paddingRight: space.sm },

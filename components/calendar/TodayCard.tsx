@@ -16,7 +16,7 @@ import type { Day } from '@/types/plan';
 
 export function TodayCard({ today }: { today: Day }): ReactElement {
   const { current, next, practised } = useOutlook(today);
-  const estimate = useEstimate();
+  const estimate = useEstimate(today);
   const finished = practised && !current;
   return (
     <Card testID="today-card" outline={finished ? 'success' : 'accent'} style={styles.card}>

@@ -5,8 +5,10 @@ import { Banner } from '@/components/ui/Banner';
 import { useDatasetInfo } from '@/hooks/usePlaces';
 import { formatShortDay } from '@/rules/schedule/labels';
 
-export function DatasetNote(): ReactElement {
-  const { isSample, sources, importedAt } = useDatasetInfo();
+export function DatasetNote(): ReactElement | null {
+  const info = useDatasetInfo();
+  if (!info) return null;
+  const { isSample, sources, importedAt } = info;
   if (isSample) return <Banner text="Sample data" detail="These studios are made up." />;
   const credits = [...new Set(sources.map(({ credit }) => credit))].join('; ');
   return (

@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Sortable from 'react-native-sortables';
 
 import { PoseImage } from '@/components/poses/PoseImage';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Row';
@@ -45,12 +43,7 @@ export const ItemRow = memo(function ItemRow({
 
   return (
     <Card testID="plan-item" outline={error ? 'error' : 'accent'} style={styles.card}>
-      <Row gap="xs">
-        <Sortable.Handle>
-          <View testID="drag-handle" style={styles.handle}>
-            <Icon name="reorder-three" size={26} color="hint" />
-          </View>
-        </Sortable.Handle>
+      <Row gap="xs" style={styles.besideHandle}>
         {pose && <PoseImage pose={pose} size="thumb" style={styles.picture} />}
         <View style={styles.words}>
           <AppText variant="strong">{name}</AppText>
@@ -126,7 +119,7 @@ export const ItemRow = memo(function ItemRow({
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingHorizontal: space.xs, paddingVertical: space.sm },
-  handle: { width: TOUCH_TARGET, height: 56, alignItems: 'center', justifyContent: 'center' },
+  besideHandle: { minHeight: 56, paddingLeft: TOUCH_TARGET },
   picture: { width: 56, height: 56 },
   words: { flex: 1, paddingLeft: space.sm },
   moves: { columnGap: 0, marginLeft: 'auto' },

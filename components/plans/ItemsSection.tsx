@@ -1,16 +1,15 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
-import { View, type ScrollView } from 'react-native';
-import type { AnimatedRef } from 'react-native-reanimated';
-import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+import { memo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
+import { useDragOrder } from '@/hooks/useDragOrder';
 import type { Anchors } from '@/hooks/usePlanAnchors';
 import type { FormItem, ItemActions } from '@/hooks/usePlanForm';
 import { MAX_ITEMS } from '@/rules/plans/limits';
-import { space, TOUCH_TARGET } from '@/theme';
 
+import { DraggableRow } from './DraggableRow';
 import { ItemPicker } from './ItemPicker';
 import { ItemRow } from './ItemRow';
 
@@ -21,8 +20,6 @@ interface ItemsSectionProps {
   error?: string;
   showsErrors: boolean;
   anchors: Anchors;
-  /** Scrolled when a drag nears its edge. */
-  scrollRef: AnimatedRef<ScrollView>;
 }
 
 export const ItemsSection = memo(function ItemsSection({
@@ -31,43 +28,37 @@ export const ItemsSection = memo(function ItemsSection({
   error,
   showsErrors,
   anchors,
-  scrollRef,
 }: ItemsSectionProps): ReactElement {
   const [isPicking, setPicking] = useState(false);
   const count = items.length;
-  const renderItem = useCallback<SortableGridRenderItem<FormItem>>(
-    ({ item, index }) => (
-      <View ref={anchors.at(item.key)} collapsable={false}>
-        <ItemRow
-          item={item}
-          index={index}
-          isLast={index === count - 1}
-          showsErrors={showsErrors}
-          actions={actions}
-        />
-      </View>
-    ),
-    [actions, anchors, count, showsErrors]
+  const order = useDragOrder(
+    items.map(({ key }) => key),
+    anchors,
+    actions.move
   );
-
   return (
     <View ref={anchors.at('items')} collapsable={false}>
       <Section title={count > 0 ? `Poses (${count})` : 'Poses'}>
         {count > 0 ? (
-          <Sortable.Grid
-            customHandle
-            data={items}
-            renderItem={renderItem}
-            rowGap={space.sm}
-            overDrag="vertical"
-            activeItemScale={1.02}
-            dragActivationDelay={0}
-            dragActivationFailOffset={TOUCH_TARGET}
-            itemEntering={null}
-            itemExiting={null}
-            scrollableRef={scrollRef}
-            onDragEnd={({ fromIndex, toIndex }) => actions.move(fromIndex, toIndex)}
-          />
+          <View>
+            {items.map((item, index) => (
+              <DraggableRow
+                key={item.key}
+                ref={anchors.at(item.key)}
+                order={order}
+                rowKey={item.key}
+                index={index}
+              >
+                <ItemRow
+                  item={item}
+                  index={index}
+                  isLast={index === count - 1}
+                  showsErrors={showsErrors}
+                  actions={actions}
+                />
+              </DraggableRow>
+            ))}
+          </View>
         ) : (
           <AppText variant="small" color="second">
             Choose poses or mudras in the order you want to practise them.

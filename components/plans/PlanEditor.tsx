@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
-import { useAnimatedRef } from 'react-native-reanimated';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -38,7 +37,7 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
   );
   const { save, isSaved } = usePlanSave(plan?.id);
   const leaveQuestion = usePlanLeaveGuard(isChanged && !isSaved);
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const scrollRef = useRef<ScrollView>(null);
   const anchors = usePlanAnchors(scrollRef);
   const cautions = cautionLines(usePlanCautions(draft));
   const showToast = useToast();
@@ -71,7 +70,12 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
         </>
       }
     >
-      <ScrollBody ref={scrollRef} contentContainerStyle={undefined}>
+      <ScrollBody
+        ref={scrollRef}
+        onScroll={anchors.onScroll}
+        scrollEventThrottle={16}
+        contentContainerStyle={undefined}
+      >
         <View ref={anchors.at(FORM_TOP)} collapsable={false} style={bodyStyles.content}>
           <PlanFieldset
             fields={draft}
@@ -91,7 +95,6 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
               error={showsErrors && !badHold ? errors.items : undefined}
               showsErrors={showsErrors}
               anchors={anchors}
-              scrollRef={scrollRef}
             />
           )}
           {hasCautions && (

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { Later } from '@/components/ui/Later';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { bodyStyles, ScrollBody } from '@/components/ui/ScrollBody';
@@ -14,11 +15,16 @@ import { DeletePlanDialog } from './DeletePlanDialog';
 import { PlanRow } from './PlanRow';
 import { ReminderNotice } from './ReminderNotice';
 
+const FIRST_SCREENFUL = 6;
+
 export function PlanListScreen(): ReactElement {
   const plans = usePlans();
-  const { startNew, duplicate, setActive } = usePlanActions();
+  const { startNew } = usePlanActions();
   const [deletingId, setDeletingId] = useState<string | null>(null);
   const deleting = plans.find((plan) => plan.id === deletingId);
+  const rows = plans.map((plan) => (
+    <PlanRow key={plan.id} plan={plan} onAskDelete={setDeletingId} />
+  ));
   const toRoutines = (
     <Button
       title="Start from a routine"
@@ -45,15 +51,8 @@ export function PlanListScreen(): ReactElement {
       >
         <ScrollBody contentContainerStyle={bodyStyles.list}>
           {plans.some((plan) => plan.active && plan.reminderOn) && <ReminderNotice onlyProblems />}
-          {plans.map((plan) => (
-            <PlanRow
-              key={plan.id}
-              plan={plan}
-              onSetActive={(active) => setActive(plan, active)}
-              onDuplicate={() => duplicate(plan)}
-              onDelete={() => setDeletingId(plan.id)}
-            />
-          ))}
+          {rows.slice(0, FIRST_SCREENFUL)}
+          <Later>{rows.slice(FIRST_SCREENFUL)}</Later>
           {plans.length > 0 ? (
             toRoutines
           ) : (

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +11,7 @@ import { Tag } from '@/components/ui/Tag';
 import { Tappable } from '@/components/ui/Tappable';
 import { Toggle } from '@/components/ui/Toggle';
 import { usePlanCautions } from '@/hooks/usePlanCautions';
-import { usePlanPeriod } from '@/hooks/usePlans';
+import { usePlanActions, usePlanPeriod } from '@/hooks/usePlans';
 import { concernFlag } from '@/rules/plans/cautions';
 import { formatPoseCount } from '@/rules/plans/poseCount';
 import { formatWeekdays } from '@/rules/schedule/labels';
@@ -22,12 +22,12 @@ import { SwipeToDelete } from './SwipeToDelete';
 
 interface PlanRowProps {
   plan: Plan;
-  onSetActive: (active: boolean) => void;
-  onDuplicate: () => void;
-  onDelete: () => void;
+  onAskDelete: (planId: string) => void;
 }
 
-export function PlanRow({ plan, onSetActive, onDuplicate, onDelete }: PlanRowProps): ReactElement {
+export const PlanRow = memo(function PlanRow({ plan, onAskDelete }: PlanRowProps): ReactElement {
+  const { duplicate, setActive } = usePlanActions();
+  const onDelete = (): void => onAskDelete(plan.id);
   const period = usePlanPeriod(plan);
   const days = formatWeekdays(plan.weekdays);
   const isCourse = plan.courseId !== undefined;
@@ -64,7 +64,7 @@ export function PlanRow({ plan, onSetActive, onDuplicate, onDelete }: PlanRowPro
             <Toggle
               label={`${plan.name} active`}
               value={plan.active}
-              onChange={(active) => unlessSwiping(() => onSetActive(active))}
+              onChange={(active) => unlessSwiping(() => setActive(plan, active))}
             />
             <Row style={styles.buttons}>
               {!isCourse && (
@@ -73,7 +73,7 @@ export function PlanRow({ plan, onSetActive, onDuplicate, onDelete }: PlanRowPro
                   label={`Duplicate ${plan.name}`}
                   size={20}
                   color="hint"
-                  onPress={() => unlessSwiping(onDuplicate)}
+                  onPress={() => unlessSwiping(() => duplicate(plan))}
                 />
               )}
               <IconButton
@@ -89,7 +89,7 @@ export function PlanRow({ plan, onSetActive, onDuplicate, onDelete }: PlanRowPro
       )}
     </SwipeToDelete>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', padding: 0 },

@@ -47,7 +47,6 @@ const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
     flex: 1,
     paddingVertical: 0,
     paddingHorizontal: space.sm,
@@ -56,7 +55,7 @@ const useStyles = themedStyles((colors) => ({
   mark: {
     minWidth: 28,
     minHeight: 28,
-    marginRight: space.sm,
+    marginHorizontal: space.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,10 +1,14 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/ui/Icon';
+import { glide } from '@/components/ui/motion';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { duration, radius, space } from '@/theme';
+import { radius, space } from '@/theme';
+
+const REVEALED_WIDTH = 90;
+const SLOP = 12;
 
 interface SwipeToDeleteProps {
   /** The row springs back at once, so this can ask before it deletes. */
@@ -15,35 +19,45 @@ interface SwipeToDeleteProps {
 
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
-  const row = useRef<SwipeableMethods>(null);
+  const [shift] = useState(() => new Animated.Value(0));
   const [isSwiping, setSwiping] = useState(false);
-
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .withTestId('swipe')
+    .activeOffsetX(-SLOP)
+    .failOffsetY([-SLOP, SLOP])
+    .onStart(() => setSwiping(true))
+    .onUpdate(({ translationX }) =>
+      shift.setValue(Math.min(Math.max(translationX, -REVEALED_WIDTH), 0))
+    )
+    .onEnd(({ translationX }, wasReleased) => {
+      glide(shift, 0, () => setSwiping(false));
+      if (wasReleased && translationX < -REVEALED_WIDTH / 2) onDelete();
+    });
   return (
-    <Swipeable
-      ref={row}
-      overshootRight={false}
-      containerStyle={[styles.frame, isSwiping && styles.revealed]}
-      onSwipeableOpenStartDrag={() => setSwiping(true)}
-      onSwipeableWillOpen={() => {
-        row.current?.close();
-        onDelete();
-      }}
-      onSwipeableWillClose={() => setTimeout(() => setSwiping(false), duration.slow)}
-      renderRightActions={() => (
-        <View style={styles.action}>
+    <View>
+      {isSwiping && (
+        <View style={[StyleSheet.absoluteFill, styles.action]}>
           <Icon name="trash-outline" size={26} color="onFill" />
         </View>
       )}
-    >
-      {children((press) => {
-        if (!isSwiping) press();
-      })}
-    </Swipeable>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={{ transform: [{ translateX: shift }] }}>
+          {children((press) => {
+            if (!isSwiping) press();
+          })}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  frame: { borderRadius: radius.lg },
-  revealed: { backgroundColor: colors.errorFill },
-  action: { justifyContent: 'center', paddingHorizontal: space.xxl },
+  action: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.xxl,
+    borderRadius: radius.lg,
+    backgroundColor: colors.errorFill,
+  },
 }));

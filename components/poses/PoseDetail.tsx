@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { HealthNote } from '@/components/settings/HealthNote';
 import { BulletList } from '@/components/ui/BulletList';
+import { Later } from '@/components/ui/Later';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
@@ -42,25 +43,27 @@ export function PoseDetail({ pose }: { pose: Pose }): ReactElement {
           />
         )}
         <PoseTitle pose={pose} />
-        {concernsReader && <PoseCautions pose={pose} />}
-        <Section title="Steps">
-          <StepList steps={shown.steps} />
-        </Section>
-        {!concernsReader && <PoseCautions pose={pose} />}
-        <Section title="Benefits">
-          <BulletList lines={pose.benefits} />
-        </Section>
-        <EasierSection pose={shown} mirrored={mirrored} />
-        <Section title="Common mistakes">
-          <BulletList lines={shown.mistakes} />
-        </Section>
-        {(pose.startsFrom ?? pose.counterPose) !== null && (
-          <Section title="Before and after">
-            <PoseLink relation="Start from" poseId={pose.startsFrom} />
-            <PoseLink relation="Counter-pose" poseId={pose.counterPose} />
+        <Later>
+          {concernsReader && <PoseCautions pose={pose} />}
+          <Section title="Steps">
+            <StepList steps={shown.steps} />
           </Section>
-        )}
-        <HealthNote />
+          {!concernsReader && <PoseCautions pose={pose} />}
+          <Section title="Benefits">
+            <BulletList lines={pose.benefits} />
+          </Section>
+          <EasierSection pose={shown} mirrored={mirrored} />
+          <Section title="Common mistakes">
+            <BulletList lines={shown.mistakes} />
+          </Section>
+          {(pose.startsFrom ?? pose.counterPose) !== null && (
+            <Section title="Before and after">
+              <PoseLink relation="Start from" poseId={pose.startsFrom} />
+              <PoseLink relation="Counter-pose" poseId={pose.counterPose} />
+            </Section>
+          )}
+          <HealthNote />
+        </Later>
       </ScrollBody>
     </Screen>
   );

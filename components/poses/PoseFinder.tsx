@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBar } from '@/components/ui/SearchBar';
-import { usePoseSearch } from '@/hooks/usePoseSearch';
+import { prepareSearch, usePoseSearch } from '@/hooks/usePoseSearch';
 import { NO_FILTER } from '@/rules/poses/filter';
 import { space } from '@/theme';
 import type { Pose } from '@/types/pose';
@@ -63,6 +63,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
           placeholder="English or Sanskrit name"
           value={query}
           onChange={type}
+          onFocus={prepareSearch}
         />
       </View>
       <FlatList

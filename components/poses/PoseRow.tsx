@@ -36,5 +36,11 @@ export const PoseRow = memo(function PoseRow({ pose }: { pose: Pose }): ReactEle
 
 const styles = StyleSheet.create({
   card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: 0 },
-  open: { flex: 1, flexDirection: 'row', alignSelf: 'stretch', paddingLeft: space.sm },
+  open: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    paddingLeft: space.sm,
+  },
 });

@@ -15,11 +15,12 @@ import { PoseImage } from './PoseImage';
 
 const ONE_LINE_NAME = 14;
 
+/** Fills a row that centres its children. */
 export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
   return (
-    <Row gap="md" style={styles.grow}>
+    <>
       <PoseImage pose={pose} size="thumb" />
-      <View style={styles.grow}>
+      <View style={styles.words}>
         <AppText
           variant="subheading"
           numberOfLines={2}
@@ -35,7 +36,7 @@ export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
           <OwnCautionTag pose={pose} />
         </Row>
       </View>
-    </Row>
+    </>
   );
 }
 
@@ -47,7 +48,7 @@ export function useSpokenSummary(pose: Pose): string {
 }
 
 const styles = StyleSheet.create({
-  grow: { flex: 1 },
+  words: { flex: 1, marginLeft: space.md },
   longName: { fontSize: 17, lineHeight: 20 },
   tags: { marginTop: space.xs },
 });

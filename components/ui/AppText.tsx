@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { themedStyles } from '@/contexts/ThemeContext';
+import { useInks } from '@/contexts/ThemeContext';
 import { typography, type ColorName } from '@/theme';
 
 interface AppTextProps extends TextProps {
@@ -28,8 +28,3 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({ ...typography, centred: { textAlign: 'center' } });
-
-// In a sheet, because the web works out an inline colour again at every render.
-const useInks = themedStyles((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
-);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '@/contexts/ThemeContext';
+import { useToneStyles } from '@/contexts/ThemeContext';
 import { radius, space, tones, TOUCH_TARGET, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -32,13 +32,12 @@ export function Banner({
   icon = ICONS[tone],
   action,
 }: BannerProps): ReactElement {
-  const colors = useColors();
-  const { ground, outline, ink } = tones[tone];
+  const { ink } = tones[tone];
   return (
     <Row
       wrap
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: colors[ground], borderColor: colors[outline] }]}
+      style={[styles.banner, useToneStyles()[tone]]}
     >
       <Icon name={icon} size={20} color={ink} />
       <View style={styles.words}>

@@ -8,15 +8,19 @@ interface CardProps extends ViewProps {
   outline?: ColorName;
 }
 
-export function Card({ outline = 'accent', style, ...rest }: CardProps): ReactElement {
+export function Card({ outline, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, { borderColor: useColors()[outline] }, style]} {...rest} />;
+  const colors = useColors();
+  return (
+    <View style={[styles.card, outline && { borderColor: colors[outline] }, style]} {...rest} />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({
   card: {
     backgroundColor: colors.card,
     borderWidth: 2,
+    borderColor: colors.accent,
     borderRadius: radius.lg,
     padding: space.lg,
     ...cardShadow,

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { themedStyles, useColors } from '@/contexts/ThemeContext';
+import { themedStyles, useToneStyles } from '@/contexts/ThemeContext';
 import { radius, space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -33,7 +33,6 @@ export function Dialog({
   buttons,
 }: DialogProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -49,7 +48,7 @@ export function Dialog({
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <Card style={styles.card} onAccessibilityEscape={onClose}>
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-            <View style={[styles.disc, { backgroundColor: colors[tones[tone].ground] }]}>
+            <View style={[styles.disc, useToneStyles()[tone]]}>
               <Icon name={icon} size={28} color={tones[tone].ink} />
             </View>
             <AppText role="heading" variant="heading" centred>

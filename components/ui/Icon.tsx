@@ -1,10 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import { useColors } from '@/contexts/ThemeContext';
-import type { ColorName } from '@/theme';
+import { useInks } from '@/contexts/ThemeContext';
+import { fonts, type ColorName } from '@/theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -12,7 +13,21 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** Always decorative: the control or text beside it carries the label. */
+/**
+ * Always decorative: the control or text beside it carries the label. The font loads with the
+ * others, so this is one text where the library's component is three layers.
+ */
 export function Icon({ name, size = 22, color = 'second' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={useColors()[color]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.icon, useInks()[color], { fontSize: size }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: fonts.icons } });

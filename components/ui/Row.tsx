@@ -9,20 +9,16 @@ interface RowProps extends ViewProps {
 }
 
 export function Row({ gap = 'sm', wrap, style, ...rest }: RowProps): ReactElement {
-  return (
-    <View
-      style={[
-        styles.row,
-        { columnGap: space[gap], rowGap: space[gap] },
-        wrap && styles.wrap,
-        style,
-      ]}
-      {...rest}
-    />
-  );
+  return <View style={[styles.row, gaps[gap], wrap && styles.wrap, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, size]) => [name, { columnGap: size, rowGap: size }])
+  )
+);

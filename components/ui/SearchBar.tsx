@@ -15,10 +15,17 @@ interface SearchBarProps {
   placeholder: string;
   value: string;
   onChange: (text: string) => void;
+  onFocus?: () => void;
   testID?: string;
 }
 
-export function SearchBar({ label, value, onChange, ...rest }: SearchBarProps): ReactElement {
+export function SearchBar({
+  label,
+  value,
+  onChange,
+  onFocus,
+  ...rest
+}: SearchBarProps): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   return (
@@ -29,7 +36,10 @@ export function SearchBar({ label, value, onChange, ...rest }: SearchBarProps): 
         aria-label={label}
         value={value}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
+        onFocus={() => {
+          setFocused(true);
+          onFocus?.();
+        }}
         onBlur={() => setFocused(false)}
         placeholderTextColor={useColors().hint}
         autoCapitalize="none"

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useColors } from '@/contexts/ThemeContext';
+import { useToneStyles } from '@/contexts/ThemeContext';
 import { space, tones, type Tone } from '@/theme';
 
 import { AppText } from './AppText';
@@ -13,14 +13,12 @@ interface TagProps {
 
 /** A pill that states a fact. For one that can be pressed, see Chip. */
 export function Tag({ text, tone = 'accent' }: TagProps): ReactElement {
-  const colors = useColors();
-  const { ground, outline, ink } = tones[tone];
   return (
     <AppText
       variant="tag"
       numberOfLines={1}
-      color={ink}
-      style={[styles.tag, { backgroundColor: colors[ground], borderColor: colors[outline] }]}
+      color={tones[tone].ink}
+      style={[styles.tag, useToneStyles()[tone]]}
     >
       {text}
     </AppText>

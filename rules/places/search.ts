@@ -32,7 +32,7 @@ const placeOf = ({ studio, distance }: Hit): Place => ({
 const nearestFirst = (a: { distance: number }, b: { distance: number }): number =>
   a.distance - b.distance;
 
-export function createPlaceSource(load: () => Dataset): PlaceSource {
+export function createPlaceSource(load: () => Promise<Dataset>): PlaceSource {
   const parsed = new Map<Block, Studio[]>();
   const studiosOf = (block: Block): Studio[] => {
     if (!parsed.has(block)) parsed.set(block, JSON.parse(block.json));
@@ -40,17 +40,20 @@ export function createPlaceSource(load: () => Dataset): PlaceSource {
   };
 
   /** The blocks that may hold a studio in reach, by the least distance one could be at. */
-  const blocksNear = (from: Coordinates, radiusM: number): { block: Block; distance: number }[] =>
-    load()
-      .blocks.filter(
+  const blocksNear = async (
+    from: Coordinates,
+    radiusM: number
+  ): Promise<{ block: Block; distance: number }[]> =>
+    (await load()).blocks
+      .filter(
         (block) => Math.abs(block.lat - from.lat) * METRES_PER_DEGREE <= radiusM + block.radiusM
       )
       .map((block) => ({ block, distance: distanceM(from, block) - block.radiusM }))
       .filter(({ distance }) => distance <= radiusM)
       .sort(nearestFirst);
 
-  function nearest(from: Coordinates, radiusM: number, kinds: PlaceKind[]): Hit[] {
-    const blocks = blocksNear(from, radiusM);
+  async function nearest(from: Coordinates, radiusM: number, kinds: PlaceKind[]): Promise<Hit[]> {
+    const blocks = await blocksNear(from, radiusM);
     return kinds.flatMap((kind) => {
       let hits: Hit[] = [];
       for (const { block, distance: least } of blocks) {
@@ -70,13 +73,17 @@ export function createPlaceSource(load: () => Dataset): PlaceSource {
 
   return {
     async search(lat: number, lng: number, radiusM: number, kind: KindFilter) {
-      const hits = nearest({ lat, lng }, radiusM, kind === 'both' ? ['yoga', 'fitness'] : [kind]);
+      const hits = await nearest(
+        { lat, lng },
+        radiusM,
+        kind === 'both' ? ['yoga', 'fitness'] : [kind]
+      );
       const places = hits.sort(nearestFirst).map(placeOf);
       return [...new Map(places.map((place) => [place.placeId, place])).values()];
     },
     async find(placeId) {
       const [lat, lng] = placeId.split('_').map((part) => Number(part) / ID_SCALE);
-      const studio = blocksNear({ lat, lng }, 2)
+      const studio = (await blocksNear({ lat, lng }, 2))
         .flatMap(({ block }) => studiosOf(block))
         .find((candidate) => idOf(candidate) === placeId);
       return studio && placeOf({ studio, distance: 0 });

@@ -19,7 +19,10 @@ export function monthMarks(data: Schedule, month: Month, today: Day): Record<Day
   for (const day of daysOfMonth(month)) {
     for (const plan of data.plans) {
       const planned = !stored[sessionIdOf(plan.id, day)] && plannedSession(plan, day);
-      if (planned) add(planned);
+      if (!planned) continue;
+      add(planned);
+      // A pending session is the strongest mark that its day can have.
+      break;
     }
   }
   return marks;

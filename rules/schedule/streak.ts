@@ -1,7 +1,6 @@
 import { addDays, daysOfMonth, monthOf, type Month } from '@/rules/days';
 import type { Day } from '@/types/plan';
 
-import { oneMonth } from './oneMonth';
 import { sessionsOn, sessionState, type Schedule } from './sessions';
 
 export interface Streak {
@@ -41,7 +40,11 @@ function firstMonth({ history }: Schedule, today: Day): Month {
 function rememberedMonth(data: Schedule, month: Month, today: Day): Streak {
   const stored = data.history[month];
   if (!stored) return countMonth(data, month, today);
-  const inputs = [month === monthOf(today) && today, ...data.plans.map((plan) => plan.versions)];
+  // An edit applies from today, so it leaves the versions of earlier months as they were.
+  const versions = data.plans.flatMap((plan) =>
+    plan.versions.filter(({ from }) => monthOf(from) <= month)
+  );
+  const inputs = [month === monthOf(today) && today, ...versions];
   const known = countedMonths.get(stored);
   if (known && areSame(known.inputs, inputs)) return known.streak;
   const streak = countMonth(data, month, today);
@@ -54,7 +57,8 @@ function areSame(a: Inputs, b: Inputs): boolean {
 }
 
 function countMonth(data: Schedule, month: Month, today: Day): Streak {
-  const schedule = oneMonth(data, month);
+  // A stored month sits behind a proxy, which is slow to list once for each of its days.
+  const schedule = { plans: data.plans, history: { [month]: { ...data.history[month] } } };
   const done = Object.values(schedule.history[month]).filter(({ status }) => status === 'done');
   const practised = new Set(done.map(({ date }) => date));
   const hasMiss = (day: Day): boolean =>

@@ -9,7 +9,7 @@ export function inMemorySearch({
 }): PlaceSource['search'] {
   const info = { isSample: true, count: studios.length, importedAt: '', sources: [] };
   const blocks = [{ lat: 0, lng: 0, radiusM: 21e6, json: JSON.stringify(studios) }];
-  const source = createPlaceSource(() => ({ info, blocks }));
+  const source = createPlaceSource(async () => ({ info, blocks }));
   return async (...query) => {
     if (delayMs) await new Promise((done) => setTimeout(done, delayMs));
     if (fails) throw new Error('The source failed');

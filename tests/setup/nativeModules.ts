@@ -6,11 +6,10 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 jest.mock('expo-notifications', () => jest.requireActual('../fakes/notifications'));
 
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
-
-// expo-router's testing library installs the `/mock` entry, so both names get the completed mock.
-jest.mock('react-native-reanimated', () => jest.requireActual('./reanimated').reanimated);
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('./reanimated').reanimated);
+// As in metro.config.js. expo-router's testing library asks for the `/mock` entry.
+jest.mock('react-native-worklets', () => undefined);
+jest.mock('react-native-reanimated', () => undefined);
+jest.mock('react-native-reanimated/mock', () => ({ default: {} }));
 
 jest.mock(
   'react-native-safe-area-context',
