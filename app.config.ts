@@ -40,7 +40,7 @@ const config: ExpoConfig = {
   // The app cannot read the keys at run time, and mounting a map without one crashes it.
   extra: { hasMapKey: { android: !!androidGoogleMapsApiKey, ios: !!iosGoogleMapsApiKey } },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-status-bar',
     'expo-font',
     'expo-image',

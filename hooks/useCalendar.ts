@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState } from 'react';
 
 import { monthOf, type Month } from '@/rules/days';
@@ -7,6 +8,8 @@ import { useToday } from '@/stores/today';
 import { useUserData } from '@/stores/userData';
 import type { Day } from '@/types/plan';
 import type { DayMark, Session } from '@/types/session';
+
+import { useUnhurriedData } from './useUnhurriedData';
 
 export interface CalendarView {
   today: Day;
@@ -21,7 +24,10 @@ export interface CalendarView {
 export function useCalendar(): CalendarView {
   const today = useToday();
   const [chosen, chooseDay] = useState<Day | null>(null);
-  const schedule = useUserData(({ data }) => data);
+  // Under another screen the calendar keeps up, but after that screen has answered.
+  const isFocused = useIsFocused();
+  const unhurried = useUnhurriedData();
+  const schedule = useUserData(({ data }) => (isFocused ? data : unhurried));
   const day = chosen ?? today;
   const month = monthOf(day);
   const marks = useMemo(() => monthMarks(schedule, month, today), [schedule, month, today]);

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useToast } from '@/contexts/ToastContext';
 import { isOffline } from '@/services/network';
@@ -51,7 +51,7 @@ export function useNewsFeed(topic: Topic): NewsFeed {
     setChecked(true);
   }, [topic, offline, fetchNow]);
   useOnReturn(check);
-  useEffect(scheduleDailyRefresh, []);
+  useOnReturn(scheduleDailyRefresh);
 
   return {
     feed: query.data ?? null,

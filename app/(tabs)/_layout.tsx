@@ -4,10 +4,5 @@ import type { ReactElement } from 'react';
 import { TabBar } from '@/components/shell/TabBar';
 
 export default function TabsLayout(): ReactElement {
-  return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="index" />
-      <Tabs.Screen name="calendar" options={{ lazy: false }} />
-    </Tabs>
-  );
+  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
 }

@@ -1,54 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 
-import { StoryList } from '@/components/news/StoryList';
-import { TopicFeed } from '@/components/news/TopicFeed';
-import { Chip } from '@/components/ui/Chip';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
-import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { useSavedStories } from '@/hooks/useNewsMarks';
-import { useNow } from '@/hooks/useNow';
-import { space } from '@/theme';
-import { TOPICS, type Topic } from '@/types/news';
-
-const NAMES = { yoga: 'Yoga', fitness: 'Fitness', saved: 'Saved' };
+import { NewsScreen } from '@/components/news/NewsScreen';
+import { Ahead } from '@/components/shell/Ahead';
 
 export default function NewsRoute(): ReactElement {
-  const [shown, setShown] = useState<Topic | 'saved'>('yoga');
-  const saved = useSavedStories();
-  const now = useNow();
   return (
-    <Screen inTab header={<TabHeader title="News" subtitle="Yoga and fitness, free every day" />}>
-      <Row wrap role="radiogroup" aria-label="Topic" style={styles.chips}>
-        {[...TOPICS, 'saved' as const].map((choice) => (
-          <Chip
-            key={choice}
-            role="radio"
-            text={NAMES[choice]}
-            chosen={choice === shown}
-            onPress={() => setShown(choice)}
-          />
-        ))}
-      </Row>
-      {shown === 'saved' ? (
-        <StoryList
-          stories={saved}
-          now={now}
-          ListEmptyComponent={
-            <EmptyState
-              icon="bookmark-outline"
-              title="Nothing saved"
-              sentence="Tap the bookmark on a story to keep it here."
-            />
-          }
-        />
-      ) : (
-        <TopicFeed key={shown} topic={shown} now={now} />
-      )}
-    </Screen>
+    <Ahead>
+      <NewsScreen />
+    </Ahead>
   );
 }
-
-const styles = StyleSheet.create({ chips: { paddingHorizontal: space.lg, paddingTop: space.sm } });

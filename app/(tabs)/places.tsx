@@ -1,20 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { LocationGate } from '@/components/places/LocationGate';
-import { NearbyPlaces } from '@/components/places/NearbyPlaces';
-import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
-import { useLocation } from '@/hooks/useLocation';
+import { PlacesScreen } from '@/components/places/PlacesScreen';
+import { Ahead } from '@/components/shell/Ahead';
 
 export default function PlacesRoute(): ReactElement {
-  const location = useLocation();
   return (
-    <Screen inTab header={<TabHeader title="Places" subtitle="Studios near you" />}>
-      {location.position ? (
-        <NearbyPlaces location={location} position={location.position} />
-      ) : (
-        <LocationGate {...location} />
-      )}
-    </Screen>
+    <Ahead>
+      <PlacesScreen />
+    </Ahead>
   );
 }

@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { MonthAndDay } from './MonthAndDay';
-import { Progress } from './Progress';
-import { TodayCard } from './TodayCard';
 import { RoutineShelf } from '@/components/routines/RoutineShelf';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,6 +9,10 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useCalendarOverview } from '@/hooks/useCalendar';
+
+import { MonthAndDay } from './MonthAndDay';
+import { Progress } from './Progress';
+import { TodayCard } from './TodayCard';
 
 export function CalendarScreen(): ReactElement {
   const { today, hasPlans, hasHistory } = useCalendarOverview();

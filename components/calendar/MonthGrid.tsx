@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
 import { Card } from '@/components/ui/Card';
 import type { CalendarView } from '@/hooks/useCalendar';
 import { useWeekStart } from '@/hooks/useWeekStart';
+import type { Month } from '@/rules/days';
 import { space } from '@/theme';
 
 import { DayCell, GridContext } from './DayCell';
@@ -12,20 +13,26 @@ import { Legend } from './Legend';
 import { MonthHeader } from './MonthHeader';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+/** Redrawn only for another month. Its header and cells follow the calendar by themselves. */
+const Page = memo(function Page({ month }: { month: Month }): ReactElement {
+  return (
+    <Calendar
+      initialDate={`${month}-15`}
+      firstDay={useWeekStart() % 7}
+      hideExtraDays
+      customHeader={MonthHeader}
+      dayComponent={DayCell}
+      theme={GRID_THEME}
+      style={styles.grid}
+    />
+  );
+});
+
 export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElement {
-  const weekStart = useWeekStart();
   return (
     <Card style={styles.card}>
       <GridContext value={calendar}>
-        <Calendar
-          initialDate={`${calendar.month}-15`}
-          firstDay={weekStart % 7}
-          hideExtraDays
-          customHeader={MonthHeader}
-          dayComponent={DayCell}
-          theme={GRID_THEME}
-          style={styles.grid}
-        />
+        <Page month={calendar.month} />
       </GridContext>
       <Legend />
     </Card>

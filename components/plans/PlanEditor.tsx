@@ -50,9 +50,9 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
 
   const submit = async (): Promise<void> => {
     Keyboard.dismiss();
-    setShowsErrors(true);
     const firstWrong =
       FIELD_ORDER.find((field) => errors[field]) ?? badHold?.key ?? (errors.items && 'items');
+    if (firstWrong) setShowsErrors(true);
     // A frame later, when the messages have taken their room.
     if (firstWrong) requestAnimationFrame(() => anchors.scrollTo(firstWrong));
     else if (await save(draft)) {

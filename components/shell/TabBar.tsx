@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,8 +15,16 @@ const TABS = [
   { route: 'news', title: 'News', icon: 'newspaper' },
 ] as const;
 
+/** Time for the first tab to fill its list. */
+const PRELOAD_AFTER_MS = 300;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  useEffect(() => {
+    const preload = (): void => TABS.forEach(({ route }) => navigation.preload(route));
+    const timer = setTimeout(preload, PRELOAD_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [navigation]);
   const open = (name: string): void => {
     // Lists listen for this, to scroll to the top when their tab is pressed again.
     const target = state.routes.find((route) => route.name === name)?.key;

@@ -1,12 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** For what starts out of view: drawn after its screen's first frame, yielding to any input. */
-export function Later({ children }: { children: ReactNode }): ReactNode {
-  const isFocused = useIsFocused();
+/** Turns true after the frame in which `isWanted` first does, in a render that yields to input. */
+export function useUnhurried(isWanted: boolean): boolean {
   const [isDue, setDue] = useState(false);
   useEffect(() => {
-    if (isFocused) startTransition(() => setDue(true));
-  }, [isFocused]);
-  return isDue && children;
+    if (isWanted) startTransition(() => setDue(true));
+  }, [isWanted]);
+  return isDue;
+}
+
+/** For what starts out of view: it is drawn after its screen has come to the front. */
+export function Later({ children }: { children: ReactNode }): ReactNode {
+  return useUnhurried(useIsFocused()) && children;
 }

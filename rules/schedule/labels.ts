@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { momentOf, WEEKDAYS, type Month } from '@/rules/days';
+import { momentOf, weekdayOf, WEEKDAYS, type Month } from '@/rules/days';
 import type { Day, Weekday } from '@/types/plan';
 import type { DayMark } from '@/types/session';
 
@@ -13,6 +13,13 @@ const WEEKDAY_NAMES = [
   'Saturday',
   'Sunday',
 ];
+
+// Looked up, because the grid names 31 days at each turn of its page.
+const MONTH_NAMES =
+  'January February March April May June July August September October November December'.split(
+    ' '
+  );
+const monthName = (dayOrMonth: string): string => MONTH_NAMES[Number(dayOrMonth.slice(5, 7)) - 1];
 
 const SPOKEN_MARKS: Record<DayMark, string> = {
   done: 'practice done',
@@ -39,7 +46,7 @@ export function formatWeekdays(weekdays: readonly Weekday[]): string {
 
 /** "Wednesday 6 January" */
 export function formatDay(day: Day): string {
-  return format(momentOf(day), 'EEEE d MMMM');
+  return `${weekdayName(weekdayOf(day))} ${Number(day.slice(8))} ${monthName(day)}`;
 }
 
 /** "Wed 6 Jan 2027" */
@@ -49,7 +56,7 @@ export function formatShortDay(day: Day): string {
 
 /** "January 2027" */
 export function formatMonth(month: Month): string {
-  return format(momentOf(`${month}-01`), 'MMMM yyyy');
+  return `${monthName(month)} ${month.slice(0, 4)}`;
 }
 
 /** What a screen reader says for a day of the grid: its date, then what its dot shows. */
