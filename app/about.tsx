@@ -24,7 +24,8 @@ const CREDITS = [
 export default function AboutRoute(): ReactElement {
   return (
     <Screen header={<PushedHeader title="About" parent="/settings" />}>
-      <ScrollBody>
+      {/* With no control inside, a keyboard could not otherwise scroll it. */}
+      <ScrollBody tabIndex={0}>
         <AppText>
           Yoga Pose Guide has no account and no server. Your plans, history, favourites and
           conditions stay on this phone, and studios are searched on it.

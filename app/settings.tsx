@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { BackupSettings } from '@/components/settings/BackupSettings';
 import { DataSettings } from '@/components/settings/DataSettings';
 import { HealthSettings } from '@/components/settings/HealthSettings';
 import { PlaceSettings } from '@/components/settings/PlaceSettings';
@@ -19,6 +20,7 @@ export default function SettingsRoute(): ReactElement {
         <PlaceSettings />
         <VoiceSettings />
         <ThemeSettings />
+        <BackupSettings />
         <DataSettings />
       </ScrollBody>
     </Screen>

@@ -9,5 +9,5 @@ export const usePose = (id: string | null | undefined): Pose | undefined =>
 
 export const usePoseFinder = (): typeof findPose => findPose;
 
-export const usePicture = (imageAsset: string, size: PictureSize): number =>
+export const usePicture = (imageAsset: string, size: PictureSize): number | undefined =>
   pictureOf(imageAsset, size);

@@ -15,8 +15,12 @@ export function useConditionToggle(): (condition: Condition) => void {
   return (condition) => void attempt(toggleCondition(condition));
 }
 
-/** The most similar pose that carries none of the user's cautions. */
-export function useAlternative(pose: Pose): Pose | undefined {
+/** The most similar pose that carries none of the user's cautions and is not taken. */
+export function useAlternative(pose: Pose, takenIds: readonly string[] = []): Pose | undefined {
   const conditions = useConditions();
-  return useMemo(() => alternativesTo(pose, conditions, CATALOGUE)[0], [pose, conditions]);
+  const alternatives = useMemo(
+    () => alternativesTo(pose, conditions, CATALOGUE),
+    [pose, conditions]
+  );
+  return alternatives.find(({ id }) => !takenIds.includes(id));
 }

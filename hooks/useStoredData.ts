@@ -7,7 +7,7 @@ interface StoredData extends Pick<UserDataState, 'status' | 'notice'> {
   dismissNotice: () => void;
 }
 
-export const loadStoredData = (): void => void loadUserData();
+export const loadStoredData = (): void => void loadUserData({ unlessReady: true });
 
 /** Loads the user's data, and says how that went. */
 export function useStoredData(): StoredData {

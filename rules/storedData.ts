@@ -11,6 +11,9 @@ import {
   SettingsSchema,
 } from './storedDataSchemas';
 
+/** Of storage and of backup files. */
+export const FORMAT_VERSION = 1;
+
 export const EMPTY_USER_DATA: UserData = {
   plans: [],
   history: {},
@@ -28,24 +31,28 @@ const FIELD_SCHEMAS = {
 } satisfies Record<Exclude<keyof UserData, 'history'>, v.GenericSchema>;
 type Field = keyof typeof FIELD_SCHEMAS;
 
-const isField = (part: string): part is Field => part in FIELD_SCHEMAS;
+export const FIELDS = Object.keys(FIELD_SCHEMAS) as Field[];
+
+const isField = (part: string): part is Field => FIELDS.some((field) => field === part);
+
+const valueOf = (data: UserData, part: string): unknown =>
+  isField(part) ? data[part] : data.history[part];
 
 export function partNames(data: UserData): string[] {
-  return [...Object.keys(FIELD_SCHEMAS), ...Object.keys(data.history)];
+  return [...FIELDS, ...Object.keys(data.history)];
+}
+
+/** A part's JSON. Throws if it is invalid; sessions that are also in `checked` count as valid. */
+export function encodePart(data: UserData, part: string, checked?: UserData): string {
+  return isField(part)
+    ? JSON.stringify(v.parse(FIELD_SCHEMAS[part], data[part]))
+    : packMonth(part, data.history[part], checked?.history[part]);
 }
 
 /** The JSON of each part that `after` does not share with `before`. Throws if one is invalid. */
 export function encodeChangedParts(before: UserData, after: UserData): Map<string, string> {
-  const changed = new Map<string, string>();
-  for (const field of Object.keys(FIELD_SCHEMAS).filter(isField)) {
-    if (after[field] === before[field]) continue;
-    changed.set(field, JSON.stringify(v.parse(FIELD_SCHEMAS[field], after[field])));
-  }
-  for (const [month, sessions] of Object.entries(after.history)) {
-    const stored = before.history[month];
-    if (sessions !== stored) changed.set(month, packMonth(month, sessions, stored));
-  }
-  return changed;
+  const changed = partNames(after).filter((part) => valueOf(after, part) !== valueOf(before, part));
+  return new Map(changed.map((part) => [part, encodePart(after, part, before)]));
 }
 
 /** `data` with one stored part read into it. Throws if a field is invalid; a month is read on use. */

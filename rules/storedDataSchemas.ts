@@ -6,6 +6,7 @@ import { CONDITIONS } from '@/types/pose';
 import type { Session } from '@/types/session';
 import type { Favourite, Settings } from '@/types/userData';
 
+import { isDay } from './days';
 import { MAX_RADIUS_KM, MIN_RADIUS_KM } from './settings';
 
 // These check shape. A plan's limits belong to its write path, so that a
@@ -15,7 +16,7 @@ export const CountSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 export const SecondsSchema = v.pipe(v.number(), v.finite(), v.minValue(0));
 export const IdSchema = v.pipe(v.string(), v.nonEmpty());
 export const ClockTimeSchema = v.pipe(v.string(), v.isoTime());
-const DaySchema = v.pipe(v.string(), v.isoDate());
+const DaySchema = v.pipe(v.string(), v.check(isDay));
 const InstantSchema = v.pipe(v.string(), v.isoTimestamp());
 
 const schedule = {

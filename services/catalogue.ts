@@ -1,4 +1,4 @@
-import { POSE_IMAGES } from '@/data/poseImages';
+import { poseImage } from '@/data/poseImages';
 import poses from '@/data/poses.json';
 import type { Pose } from '@/types/pose';
 
@@ -10,5 +10,5 @@ export const findPose = (id: string): Pose | undefined => byId.get(id);
 
 export type PictureSize = 'thumb' | 'large';
 
-export const pictureOf = (imageAsset: string, size: PictureSize): number =>
-  POSE_IMAGES[imageAsset][size]();
+export const pictureOf = (imageAsset: string, size: PictureSize): number | undefined =>
+  poseImage(imageAsset, size === 'thumb');

@@ -54,9 +54,9 @@ async function refresh(reusable: Snapshot | null): Promise<Snapshot> {
 }
 
 /** Reads stored data into the store. The outcome is in `status`; call again to retry. */
-export function loadUserData(): Promise<void> {
+export function loadUserData({ unlessReady = false } = {}): Promise<void> {
   return enqueue(async () => {
-    await refresh(useUserData.getState().status === 'ready' ? known : null);
+    if (!unlessReady || useUserData.getState().status !== 'ready') await refresh(null);
   }).catch(() => undefined);
 }
 
@@ -75,4 +75,4 @@ export function dismissNotice(): void {
   useUserData.setState({ notice: null });
 }
 
-onOtherTabSave(loadUserData);
+onOtherTabSave(() => loadUserData());

@@ -1,13 +1,22 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
 
+import { FIRST_SCREENFUL } from '@/components/poses/FinderTop';
+import { PoseSummary } from '@/components/poses/PoseSummary';
 import { CONDITION_NAMES } from '@/rules/conditions';
 import { CATALOGUE, findPose } from '@/services/catalogue';
 import { fakeStorage } from '@/tests/fakes/asyncStorage';
 import { press } from '@/tests/support/press';
 import { renderApp, restartApp } from '@/tests/support/renderApp';
 
-const listed = () => screen.UNSAFE_getByType(FlatList).props.data;
+/** The rows on screen, then those that the list holds below them. */
+const listed = () => [
+  ...screen
+    .UNSAFE_queryAllByType(PoseSummary)
+    .slice(0, FIRST_SCREENFUL)
+    .map(({ props }) => props.pose),
+  ...screen.UNSAFE_getByType(FlatList).props.data,
+];
 const search = (text) => fireEvent.changeText(screen.getByTestId('pose-search'), text);
 
 test('Acceptance check 2: Pose search', async () => {

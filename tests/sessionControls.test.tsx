@@ -1,6 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { AppState } from 'react-native';
 
 import { findPose } from '@/services/catalogue';
 import { readResumePoint } from '@/services/resumePoint';
@@ -9,6 +8,7 @@ import { fakeSpeech } from '@/tests/fakes/speech';
 import { itemsOf } from '@/tests/support/planScreens';
 import { press } from '@/tests/support/press';
 import { passTime, restartApp } from '@/tests/support/renderApp';
+import { setAppState } from '@/tests/support/returnToApp';
 import { aDraft } from '@/tests/support/schedule';
 import {
   isHolding,
@@ -23,8 +23,6 @@ beforeEach(resetSound);
 const heading = (name) => screen.queryByRole('heading', { name });
 const expectLeft = (seconds) =>
   expect(screen.getByRole('timer', { name: `${seconds} seconds left` })).toBeOnTheScreen();
-const setAppState = (state) =>
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, on]) => on(state)));
 
 async function startHolding(...poseIds) {
   await openSession(poseIds, { voice: 'brief' });

@@ -68,8 +68,8 @@ const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }
 const useStyles = themedStyles((colors) => ({
   cell: { alignItems: 'center', gap: 1, paddingBottom: 6 },
   disc: {
-    width: 28,
-    height: 28,
+    minWidth: 28,
+    minHeight: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input } from '@/components/ui/Input';
 import { Row } from '@/components/ui/Row';
+import { useTextScale } from '@/components/ui/textScale';
 import { holdSeconds } from '@/hooks/usePlanForm';
 import { MAX_HOLD_SEC, MIN_HOLD_SEC } from '@/rules/plans/limits';
 import { space, TOUCH_TARGET } from '@/theme';
@@ -28,7 +29,7 @@ export function HoldStepper({
   invalid,
   onChange,
 }: HoldStepperProps): ReactElement {
-  const width = INPUT_WIDTH * useWindowDimensions().fontScale;
+  const width = INPUT_WIDTH * useTextScale();
   const seconds = holdSeconds(value) || 0;
   const step = (by: number): void =>
     onChange(String(Math.min(Math.max(seconds + by, MIN_HOLD_SEC), MAX_HOLD_SEC)));

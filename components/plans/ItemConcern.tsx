@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useToast } from '@/contexts/ToastContext';
@@ -7,6 +7,9 @@ import type { FormItem, ItemActions } from '@/hooks/usePlanForm';
 import { CONDITION_NAMES } from '@/rules/conditions';
 import { OWN_CAUTION_NAMES } from '@/rules/poses/labels';
 import type { Caution, Pose } from '@/types/pose';
+
+/** The poses in the editor, which a swap must not repeat. */
+export const PlanPoseIds = createContext<readonly string[]>([]);
 
 interface ItemConcernProps {
   item: FormItem;
@@ -18,7 +21,7 @@ interface ItemConcernProps {
 
 /** Why a pose concerns the user, with a swap for one that does not. */
 export function ItemConcern({ item, pose, cautions, actions }: ItemConcernProps): ReactElement {
-  const alternative = useAlternative(pose);
+  const alternative = useAlternative(pose, useContext(PlanPoseIds));
   const showToast = useToast();
   const swapFor = ({ id, nameEnglish, defaultHoldSec }: Pose): void => {
     actions.change(item.key, { poseId: id, hold: String(defaultHoldSec) });

@@ -10,6 +10,7 @@ import type { FormItem, ItemActions } from '@/hooks/usePlanForm';
 import { MAX_ITEMS } from '@/rules/plans/limits';
 
 import { DraggableRow } from './DraggableRow';
+import { PlanPoseIds } from './ItemConcern';
 import { ItemPicker } from './ItemPicker';
 import { ItemRow } from './ItemRow';
 
@@ -40,25 +41,27 @@ export const ItemsSection = memo(function ItemsSection({
     <View ref={anchors.at('items')} collapsable={false}>
       <Section title={count > 0 ? `Poses (${count})` : 'Poses'}>
         {count > 0 ? (
-          <View>
-            {items.map((item, index) => (
-              <DraggableRow
-                key={item.key}
-                ref={anchors.at(item.key)}
-                order={order}
-                rowKey={item.key}
-                index={index}
-              >
-                <ItemRow
-                  item={item}
+          <PlanPoseIds value={items.map(({ poseId }) => poseId)}>
+            <View>
+              {items.map((item, index) => (
+                <DraggableRow
+                  key={item.key}
+                  ref={anchors.at(item.key)}
+                  order={order}
+                  rowKey={item.key}
                   index={index}
-                  isLast={index === count - 1}
-                  showsErrors={showsErrors}
-                  actions={actions}
-                />
-              </DraggableRow>
-            ))}
-          </View>
+                >
+                  <ItemRow
+                    item={item}
+                    index={index}
+                    isLast={index === count - 1}
+                    showsErrors={showsErrors}
+                    actions={actions}
+                  />
+                </DraggableRow>
+              ))}
+            </View>
+          </PlanPoseIds>
         ) : (
           <AppText variant="small" color="second">
             Choose poses or mudras in the order you want to practise them.

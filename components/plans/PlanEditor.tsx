@@ -72,8 +72,8 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
     >
       <ScrollBody
         ref={scrollRef}
-        onScroll={anchors.onScroll}
-        scrollEventThrottle={16}
+        {...anchors.handlers}
+
         contentContainerStyle={undefined}
       >
         <View ref={anchors.at(FORM_TOP)} collapsable={false} style={bodyStyles.content}>

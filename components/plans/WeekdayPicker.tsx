@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
+import { useTextScale } from '@/components/ui/textScale';
 import { themedStyles } from '@/contexts/ThemeContext';
 import { WEEKDAYS } from '@/rules/days';
 import { shortWeekdayName, weekdayName } from '@/rules/schedule/labels';
@@ -22,8 +23,8 @@ interface WeekdayPickerProps {
 
 export function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const weekWidth = WEEKDAYS.length * (TOUCH_TARGET * Math.max(fontScale, 1) + GAP) - GAP;
+  const { width } = useWindowDimensions();
+  const weekWidth = WEEKDAYS.length * (TOUCH_TARGET * useTextScale() + GAP) - GAP;
   const slotSize = weekWidth <= width - 2 * space.lg ? styles.sevenToALine : styles.fourToALine;
   const toggle = (toggled: Weekday): void =>
     onChange(WEEKDAYS.filter((weekday) => value.includes(weekday) !== (weekday === toggled)));

@@ -1,16 +1,13 @@
-import { useDeferredValue, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBar } from '@/components/ui/SearchBar';
+import { useTextScale } from '@/components/ui/textScale';
 import { prepareSearch, usePoseSearch } from '@/hooks/usePoseSearch';
-import { NO_FILTER } from '@/rules/poses/filter';
 import { space } from '@/theme';
 import type { Pose } from '@/types/pose';
 
-import { FilterBar } from './FilterBar';
-import { SearchHints } from './SearchHints';
+import { FinderContext, FinderTop, FIRST_SCREENFUL } from './FinderTop';
 
 interface PoseFinderProps {
   renderPose: (pose: Pose) => ReactElement;
@@ -18,97 +15,77 @@ interface PoseFinderProps {
   testID?: string;
 }
 
-const FIRST_SCREENFUL = 6;
-
 // Fixed, because a list that measures its rows can lose its place in a fast scroll and stay blank.
 const ROW_HEIGHT = 104;
-
-// Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
-const placeOf = (_: Pose, index: number): string => String(index);
-
-interface SlotProps extends Pick<PoseFinderProps, 'renderPose'> {
-  pose: Pose;
-  index: number;
-  height: number;
-}
-
-/** A row below the first screenful follows a keystroke later, and yields to the next one. */
-function Slot({ pose, index, height, renderPose }: SlotProps): ReactElement {
-  const mayWait = index >= FIRST_SCREENFUL && index < 4 * FIRST_SCREENFUL;
-  const settled = useDeferredValue<Pose | null>(pose, mayWait ? null : pose);
-  const shown = index < FIRST_SCREENFUL ? pose : settled;
-  return <View style={[styles.slot, { height }]}>{shown && renderPose(shown)}</View>;
-}
 
 /** The searchable, filterable catalogue. */
 export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElement {
   const search = usePoseSearch();
-  const { query, setQuery, kind, setKind, filter, setFilter, shown } = search;
   const list = useRef<FlatList<Pose>>(null);
-  const height = Math.round(ROW_HEIGHT * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2));
-  const searching = query.trim() !== '';
+  const height = Math.round(ROW_HEIGHT * useTextScale());
+
+  // Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
+  const renderRow = useCallback(
+    (pose: Pose, place: number) => (
+      <View key={place} style={[styles.row, { height }]}>
+        {renderPose(pose)}
+      </View>
+    ),
+    [height, renderPose]
+  );
+
+  // The rows below the first screenful follow a keystroke later, and yield to the next one.
+  const settled = useDeferredValue(search.shown);
+  const rows = useMemo(
+    () => (
+      <FlatList
+        ref={list}
+        data={settled.slice(FIRST_SCREENFUL)}
+        keyExtractor={(_, index) => String(index)}
+        getItemLayout={(_, index) => ({
+          index,
+          length: height,
+          offset: height * (FIRST_SCREENFUL + index),
+        })}
+        initialNumToRender={0}
+        maxToRenderPerBatch={4}
+        updateCellsBatchingPeriod={30}
+        windowSize={5}
+        renderItem={({ item, index }) => renderRow(item, index)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={FinderTop}
+      />
+    ),
+    [settled, height, renderRow]
+  );
+  const minHeight = settled === search.shown ? 0 : FIRST_SCREENFUL * height;
 
   // Scrolling before the rows change spares the browser a second layout.
   const type = (text: string): void => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-    setQuery(text);
+    search.setQuery(text);
   };
 
   return (
-    <>
+    <FinderContext value={{ search, renderRow, minHeight }}>
       <View style={styles.search}>
         <SearchBar
           testID={testID}
           label="Search poses and mudras"
           placeholder="English or Sanskrit name"
-          value={query}
+          value={search.query}
           onChange={type}
           onFocus={prepareSearch}
         />
       </View>
-      <FlatList
-        ref={list}
-        data={shown}
-        keyExtractor={placeOf}
-        getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
-        initialNumToRender={FIRST_SCREENFUL}
-        maxToRenderPerBatch={4}
-        updateCellsBatchingPeriod={30}
-        windowSize={5}
-        renderItem={({ item, index }) => (
-          <Slot height={height} pose={item} index={index} renderPose={renderPose} />
-        )}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <>
-            <FilterBar kind={kind} setKind={setKind} filter={filter} setFilter={setFilter} />
-            {searching && <SearchHints search={search} />}
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No poses match"
-            sentence={
-              filter.favouritesOnly && !searching
-                ? 'Tap the star on a pose to keep it here.'
-                : 'Try another spelling, or fewer filters.'
-            }
-          >
-            <Button
-              title={searching ? 'Clear search' : 'Clear filters'}
-              onPress={() => (searching ? setQuery('') : setFilter(NO_FILTER))}
-            />
-          </EmptyState>
-        }
-      />
-    </>
+      {rows}
+    </FinderContext>
   );
 }
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  slot: { paddingTop: space.sm },
+  row: { paddingTop: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

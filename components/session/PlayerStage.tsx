@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CautionBox } from '@/components/poses/CautionBox';
 import { StepList } from '@/components/poses/StepList';
 import { AppText } from '@/components/ui/AppText';
+import { RING_SIZE } from '@/components/ui/ProgressRing';
 import { Row } from '@/components/ui/Row';
 import { usePose } from '@/hooks/useCatalogue';
 import { onSecondSide } from '@/rules/poses/sides';
@@ -12,7 +13,7 @@ import type { Beat, SessionItem } from '@/rules/session/script';
 import { space } from '@/theme';
 
 import { Caption } from './Caption';
-import { HoldRing, RING_SIZE } from './HoldRing';
+import { HoldRing } from './HoldRing';
 import { StagePicture } from './StagePicture';
 import { UpNext } from './UpNext';
 
@@ -30,7 +31,7 @@ export function PlayerStage({ state, beat, items, easier }: PlayerStageProps): R
   const paused = state.paused !== null;
   const cautioning = beat.phase === 'intro' && pose !== undefined && pose.cautions.length > 0;
   return (
-    <ScrollView testID="player-stage" contentContainerStyle={styles.stage}>
+    <ScrollView testID="player-stage" tabIndex={0} contentContainerStyle={styles.stage}>
       {pose && (
         <>
           <AppText role="heading" aria-level={2} variant="display" centred style={styles.name}>

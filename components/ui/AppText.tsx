@@ -4,6 +4,8 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useInks } from '@/contexts/ThemeContext';
 import { typography, type ColorName } from '@/theme';
 
+import { enlarged, MOST_TEXT_SCALE } from './textScale';
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -14,14 +16,18 @@ export function AppText({
   variant = 'body',
   color = 'text',
   centred,
+  maxFontSizeMultiplier = MOST_TEXT_SCALE,
   style,
   ...rest
 }: AppTextProps): ReactElement {
   const inks = useInks();
   return (
     <Text
-      maxFontSizeMultiplier={2}
-      style={[styles[variant], inks[color], centred && styles.centred, style]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={enlarged(
+        [styles[variant], inks[color], centred && styles.centred, style],
+        maxFontSizeMultiplier ?? undefined
+      )}
       {...rest}
     />
   );

@@ -21,7 +21,7 @@ export function FullScreen({ title, onClose, footer, children }: FullScreenProps
       aria-label={title}
       onRequestClose={onClose}
     >
-      <Screen header={<PushedHeader title={title} onBack={onClose} />} footer={footer}>
+      <Screen inModal header={<PushedHeader title={title} onBack={onClose} />} footer={footer}>
         {children}
       </Screen>
     </Modal>

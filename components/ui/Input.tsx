@@ -4,6 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { useColors } from '@/contexts/ThemeContext';
 
 import { useInputStyles } from './Field';
+import { enlarged, MOST_TEXT_SCALE } from './textScale';
 
 interface InputProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   label: string;
@@ -17,10 +18,16 @@ export function Input({ label, invalid, style, ...rest }: InputProps): ReactElem
     <TextInput
       aria-label={label}
       placeholderTextColor={useColors().hint}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MOST_TEXT_SCALE}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      style={[styles.box, styles.text, focused && styles.focused, invalid && styles.invalid, style]}
+      style={enlarged([
+        styles.box,
+        styles.text,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ])}
       {...rest}
     />
   );

@@ -11,11 +11,13 @@ interface ScreenProps {
   footer?: ReactNode;
   /** The tab bar already keeps a tab's content clear of the home bar. */
   inTab?: boolean;
+  /** The screen under a modal is still the main one. */
+  inModal?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen: safe areas, the keyboard, and a readable width on tablets. */
-export function Screen({ header, footer, inTab, children }: ScreenProps): ReactElement {
+export function Screen({ header, footer, inTab, inModal, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = {
@@ -25,9 +27,9 @@ export function Screen({ header, footer, inTab, children }: ScreenProps): ReactE
     paddingBottom: inTab || footer ? 0 : bottom,
   };
   return (
-    <View style={[styles.page, insets]}>
+    <View role={inModal ? undefined : 'main'} style={[styles.page, insets]}>
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
-        <View role="main" style={[styles.column, styles.page]}>
+        <View style={[styles.column, styles.page]}>
           {header}
           {children}
         </View>

@@ -7,6 +7,7 @@ import { fonts, radius, space, TOUCH_TARGET } from '@/theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { enlarged, MOST_TEXT_SCALE } from './textScale';
 
 const LONGEST_QUERY = 80;
 
@@ -45,9 +46,9 @@ export function SearchBar({
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={LONGEST_QUERY}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MOST_TEXT_SCALE}
         returnKeyType="search"
-        style={styles.input}
+        style={enlarged(styles.input)}
         {...rest}
       />
       {value !== '' && (

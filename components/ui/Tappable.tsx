@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { KeyboardEvent, ReactElement, ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -15,6 +16,16 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
+}
+
+/** The web's Pressable answers Space only on a button, and Enter on all but a link. */
+function missingKey(role: TappableProps['role'], onPress: () => void): object | false {
+  const onKeyDown = (event: KeyboardEvent): void => {
+    if (event.key !== (role === 'link' ? 'Enter' : ' ') || event.repeat) return;
+    event.preventDefault();
+    onPress();
+  };
+  return Platform.OS === 'web' && role !== 'button' && { onKeyDown };
 }
 
 /** The base of everything that can be pressed: a role, a label, 44 points and press feedback. */
@@ -38,6 +49,7 @@ export function Tappable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      {...(!disabled && missingKey(role, onPress))}
       {...rest}
     />
   );

@@ -97,7 +97,7 @@ test('the index finds what a plain scan finds, also across the 180th meridian', 
     kinds: [['yoga'], ['fitness'], ['yoga', 'fitness']][index % 3],
   }));
   const dataset = packDataset(studios, {});
-  const source = createPlaceSource(() => dataset);
+  const source = createPlaceSource(async () => dataset);
   await fc.assert(
     fc.asyncProperty(point, fc.constantFrom(1000, 8000, Infinity), async (from, radius) => {
       const scanned = studios

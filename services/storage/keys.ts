@@ -1,5 +1,6 @@
+import { FORMAT_VERSION } from '@/rules/storedData';
+
 /** Every user key carries the format, so newer data is recognised without reading a value. */
-const FORMAT_VERSION = 1;
 
 const USER_PREFIX = `user/${FORMAT_VERSION}/`;
 const PART_KEY = new RegExp(`^${USER_PREFIX}part/([^/]+)/(\\d+)/[ab]$`);

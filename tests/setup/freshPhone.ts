@@ -1,5 +1,6 @@
 import { fakeStorage } from '../fakes/asyncStorage';
 import { fakeFeed } from '../fakes/feed';
+import { fakeFiles } from '../fakes/files';
 import { fakeLocation } from '../fakes/location';
 import { fakeNetwork } from '../fakes/network';
 import { fakeNotifications } from '../fakes/notifications';
@@ -10,6 +11,7 @@ beforeEach(() => {
   fakeStorage.reset();
   fakeNetwork.reset();
   fakeFeed.reset();
+  fakeFiles.reset();
   fakeLocation.reset();
   fakeNotifications.reset();
 });

@@ -52,3 +52,6 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-file-system', () => jest.requireActual('../fakes/files'));
+jest.mock('expo-sharing', () => jest.requireActual('../fakes/files'));
+jest.mock('expo-document-picker', () => jest.requireActual('../fakes/files'));

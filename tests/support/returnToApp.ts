@@ -3,7 +3,10 @@ import { AppState } from 'react-native';
 
 import { passTime } from './renderApp';
 
+export const setAppState = (state) =>
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, on]) => on(state)));
+
 export async function returnToApp() {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, on]) => on('active')));
+  setAppState('active');
   await passTime(50);
 }

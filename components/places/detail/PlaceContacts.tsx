@@ -19,7 +19,7 @@ export function PlaceContacts({
   return (
     <>
       {address !== '' && (
-        <Row>
+        <Row wrap>
           <AppText selectable style={styles.text}>
             {address}
           </AppText>
@@ -38,7 +38,7 @@ export function PlaceContacts({
         </Row>
       )}
       {phone !== null && (
-        <Row>
+        <Row wrap>
           <AppText selectable style={styles.text}>
             {phone}
           </AppText>
@@ -46,7 +46,7 @@ export function PlaceContacts({
         </Row>
       )}
       {website !== null && (
-        <Row>
+        <Row wrap>
           <AppText numberOfLines={2} style={styles.text}>
             {website.replace(/^https?:\/\/(www\.)?|\/$/g, '')}
           </AppText>
@@ -62,4 +62,4 @@ export function PlaceContacts({
   );
 }
 
-const styles = StyleSheet.create({ text: { flex: 1 } });
+const styles = StyleSheet.create({ text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } });

@@ -1,84 +1,96 @@
-import type { ReactElement } from 'react';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import { useState, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
 
-import { useColors } from '@/contexts/ThemeContext';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { themedStyles } from '@/contexts/ThemeContext';
 import { useSetting } from '@/hooks/useSetting';
-import { sketch } from '@/rules/places/framing';
-import { fonts } from '@/theme';
+import { sketch, type Sketch } from '@/rules/places/framing';
+import { radius } from '@/theme';
 
 import type { MapProps } from './mapProps';
 
-const WIDTH = 320;
-const HEIGHT = 180;
+type Spot = Sketch['spots'][number];
+
+const DOT = 14;
+const LABEL_WIDTH = 80;
+
+const lineBetween = (a: Spot, b: Spot): ViewStyle => {
+  const width = Math.hypot(b.x - a.x, b.y - a.y);
+  const rotate = `${Math.atan2(b.y - a.y, b.x - a.x)}rad`;
+  return { width, left: (a.x + b.x - width) / 2, top: (a.y + b.y) / 2, transform: [{ rotate }] };
+};
 
 /** You and the places to scale, with north and a scale bar. */
 export function MapSketch({
   places,
   position,
 }: Pick<MapProps, 'places' | 'position'>): ReactElement | null {
-  const colors = useColors();
+  const styles = useStyles();
   const [unit] = useSetting('unit');
+  const [size, setSize] = useState({ width: 320, height: 180 });
   if (!position) return null;
-  const {
-    spots: [you, ...others],
-    bar,
-  } = sketch([position, ...places], WIDTH, HEIGHT, unit);
-  const label = {
-    fill: colors.text,
-    fontFamily: fonts.semibold,
-    fontSize: 12,
-    textAnchor: 'middle',
-  } as const;
+  const { spots, bar } = sketch([position, ...places], size.width, size.height, unit);
+  const [you, ...others] = spots;
   const only = others.length === 1 ? others[0] : undefined;
   const youBelow = !only || you.y >= only.y;
+  const label = (text: string, { x, y }: Spot, isBelow: boolean): ReactElement => (
+    <AppText
+      variant="tag"
+      centred
+      maxFontSizeMultiplier={1}
+      style={[styles.label, { left: x, top: y + (isBelow ? 8 : -26) }]}
+    >
+      {text}
+    </AppText>
+  );
   return (
-    <Svg
+    <View
       testID="map-sketch"
+      accessible
       role="img"
       aria-label="A sketch of where you and the studios are"
-      viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-      width="100%"
-      height="100%"
+      // A covered screen reports no size at all.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.width * layout.height > 0 && setSize(layout)
+      }
+      style={styles.paper}
     >
-      {only && (
-        <Path
-          d={`M${you.x} ${you.y}L${only.x} ${only.y}`}
-          stroke={colors.hint}
-          strokeDasharray="4 4"
-        />
-      )}
+      {only && <View style={[styles.line, lineBetween(you, only)]} />}
       {others.map(({ x, y }, index) => (
-        <Circle key={index} cx={x} cy={y} r={6} fill={colors.error} />
+        <View key={index} style={[styles.dot, { left: x, top: y }]} />
       ))}
-      <Circle
-        cx={you.x}
-        cy={you.y}
-        r={7}
-        fill={colors.accent}
-        stroke={colors.onFill}
-        strokeWidth={2}
-      />
-      <Text {...label} x={you.x} y={you.y + (youBelow ? 21 : -12)}>
-        You
-      </Text>
-      {only && (
-        <Text {...label} x={only.x} y={only.y + (youBelow ? -12 : 21)}>
-          Studio
-        </Text>
-      )}
-      <Path d={`M${WIDTH - 16} 20l6 16l-6 -4l-6 4z`} fill={colors.second} />
-      <Text {...label} x={WIDTH - 16} y={15}>
-        N
-      </Text>
-      <Path
-        d={`M8 ${HEIGHT - 10}v4h${bar.length}v-4`}
-        fill="none"
-        stroke={colors.second}
-        strokeWidth={2}
-      />
-      <Text {...label} textAnchor="start" x={8} y={HEIGHT - 14}>
-        {bar.text}
-      </Text>
-    </Svg>
+      <View style={[styles.dot, styles.you, { left: you.x, top: you.y }]} />
+      {label('You', you, youBelow)}
+      {only && label('Studio', only, !youBelow)}
+      <View style={styles.north}>
+        <AppText variant="tag">N</AppText>
+        <Icon name="arrow-up" size={16} />
+      </View>
+      <View style={styles.scale}>
+        <AppText variant="tag">{bar.text}</AppText>
+        <View style={[styles.bar, { width: bar.length }]} />
+      </View>
+    </View>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  paper: { flex: 1 },
+  line: { position: 'absolute', height: 1, backgroundColor: colors.hint },
+  dot: {
+    position: 'absolute',
+    width: DOT,
+    height: DOT,
+    margin: -DOT / 2,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.card,
+    backgroundColor: colors.error,
+  },
+  you: { backgroundColor: colors.accent },
+  label: { position: 'absolute', width: LABEL_WIDTH, marginLeft: -LABEL_WIDTH / 2 },
+  north: { position: 'absolute', top: 0, right: 0, alignItems: 'center' },
+  scale: { position: 'absolute', bottom: 0, left: 0 },
+  bar: { height: 6, borderWidth: 2, borderTopWidth: 0, borderColor: colors.second },
+}));
