@@ -56,20 +56,20 @@ export const COURSE: Course = {
           'First warrior',
           'mountain upward-salute standing-side-bend warrior-2 halfway-lift staff knees-to-chest corpse'
         ),
-        lesson('First backbend', 'cat cow bird-dog sphinx cobra childs-pose supine-twist corpse'),
+        lesson('Open the chest', 'cat cow bird-dog sphinx cobra childs-pose supine-twist corpse'),
         lesson(
-          'Downward dog',
+          'Lengthen the back',
           'mountain upward-salute wall-dog cat downward-dog childs-pose reclining-hand-to-big-toe corpse'
         ),
         lesson(
-          'First lunge',
+          'A longer stride',
           'easy-pose cat cow low-lunge bound-angle one-knee-to-chest supine-twist corpse'
         ),
         lesson(
           'First tree',
           'mountain palm-tree standing-knee-hug tree wall-dog staff knees-to-chest corpse'
         ),
-        lesson('First plank', 'cat cow bird-dog plank childs-pose bridge supine-twist corpse'),
+        lesson('First strength', 'cat cow bird-dog plank childs-pose bridge supine-twist corpse'),
         lesson(
           'A quiet day',
           'easy-pose seated-side-bend easy-seated-twist cat childs-pose knees-to-chest reclining-bound-angle corpse'
@@ -100,7 +100,10 @@ export const COURSE: Course = {
           'Steady on one leg',
           'mountain palm-tree chair standing-knee-hug tree standing-quad-stretch knees-to-chest corpse'
         ),
-        lesson('Half boat', 'cat bird-dog plank childs-pose half-boat bridge supine-twist corpse'),
+        lesson(
+          'Wake the core',
+          'cat bird-dog plank childs-pose half-boat bridge supine-twist corpse'
+        ),
         lesson(
           'A quiet day',
           'easy-pose seated-side-bend cat thread-the-needle childs-pose supine-twist reclining-bound-angle corpse'

@@ -63,6 +63,5 @@ for (const name of Object.keys(SCREENS)) {
     await page.evaluate(() => localStorage.clear());
     await showScreen(page, name);
     expect(await page.evaluate(layoutFaults), '200% text').toEqual([]);
-    if (process.env.SHOTS) await page.screenshot({ path: `/tmp/s/big/${name}.png` });
   });
 }

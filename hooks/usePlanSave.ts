@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { newPlanId, savePlan } from '@/stores/plans';
 import type { PlanDraft } from '@/types/plan';
 
 import { useAttempt } from './useAttempt';
+import { useOnce } from './useOnce';
 
 interface PlanSave {
   /** Says whether this call stored the plan. */
@@ -17,20 +18,18 @@ export function usePlanSave(existingId: string | undefined): PlanSave {
   const attempt = useAttempt();
   const [id] = useState(() => existingId ?? newPlanId());
   const [isSaved, setSaved] = useState(false);
-  const isTaken = useRef(false);
+  const once = useOnce();
 
   // After a render, so that the question about unsaved changes has been switched off.
   useEffect(() => {
     if (isSaved) router.dismissTo('/plans');
   }, [isSaved]);
 
-  const save = async (draft: PlanDraft): Promise<boolean> => {
-    if (isTaken.current) return false;
-    isTaken.current = true;
-    const worked = await attempt(savePlan(id, draft));
-    isTaken.current = worked;
-    setSaved(worked);
-    return worked;
-  };
+  const save = (draft: PlanDraft): Promise<boolean> =>
+    once(async () => {
+      const worked = await attempt(savePlan(id, draft));
+      setSaved(worked);
+      return worked;
+    });
   return { save, isSaved };
 }

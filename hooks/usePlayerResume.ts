@@ -5,6 +5,7 @@ import { canResume, type ResumePoint } from '@/rules/session/resume';
 import type { SessionItem } from '@/rules/session/script';
 import { forgetResumePoint, readResumePoint, saveResumePoint } from '@/services/resumePoint';
 
+import { useOnce } from './useOnce';
 import { useSessionStatus } from './useSessionStatus';
 
 /** Where this session was left, if its plan still allows going on from there. */
@@ -37,9 +38,11 @@ export function useSavedPlace(
 /** Marks a session done, and forgets its place only once that is stored. */
 export function useFinish(): (sessionId: string, seconds: number) => Promise<boolean> {
   const changeStatus = useSessionStatus();
-  return async (sessionId, seconds) => {
-    const stored = await changeStatus(sessionId, 'done', seconds);
-    if (stored) await forgetResumePoint();
-    return stored;
-  };
+  const once = useOnce();
+  return (sessionId, seconds) =>
+    once(async () => {
+      const stored = await changeStatus(sessionId, 'done', seconds);
+      if (stored) await forgetResumePoint();
+      return stored;
+    });
 }

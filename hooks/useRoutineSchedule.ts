@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useToast } from '@/contexts/ToastContext';
 import { emptyDraft } from '@/rules/plans/draft';
@@ -12,6 +12,7 @@ import type { PlanDraft } from '@/types/plan';
 import type { RoutineItem, Template } from '@/types/routine';
 
 import { useAttempt } from './useAttempt';
+import { useOnce } from './useOnce';
 
 type Choice = Pick<PlanDraft, 'weekdays' | 'reminderTime'>;
 
@@ -19,7 +20,7 @@ export interface RoutineSchedule {
   draft: PlanDraft;
   errors: PlanErrors;
   choose: (change: Partial<Choice>) => void;
-  confirm: () => Promise<void>;
+  confirm: () => void;
 }
 
 /** Turns a template into one plan that starts today, then shows the calendar. */
@@ -31,7 +32,7 @@ export function useRoutineSchedule(
   const today = useToday();
   const attempt = useAttempt();
   const showToast = useToast();
-  const isTaken = useRef(false);
+  const once = useOnce();
   const [choice, setChoice] = useState<Choice>({
     weekdays: template.weekdays,
     reminderTime: template.time,
@@ -49,15 +50,20 @@ export function useRoutineSchedule(
   };
   const errors = validatePlan(draft);
 
-  const confirm = async (): Promise<void> => {
-    if (isTaken.current || Object.keys(errors).length > 0) return;
-    isTaken.current = true;
+  const confirm = async (): Promise<boolean> => {
+    if (Object.keys(errors).length > 0) return false;
     const saved = await attempt(savePlan(newPlanId(), draft));
     // Also after a failure, whose toast the sheet would cover.
     onClose();
-    if (!saved) return;
+    if (!saved) return false;
     showToast({ text: `${template.name} is on your calendar` });
     router.dismissTo('/calendar');
+    return true;
   };
-  return { draft, errors, choose: (change) => setChoice({ ...choice, ...change }), confirm };
+  return {
+    draft,
+    errors,
+    choose: (change) => setChoice({ ...choice, ...change }),
+    confirm: () => void once(confirm),
+  };
 }

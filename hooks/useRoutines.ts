@@ -29,6 +29,9 @@ export function useSequence(original: RoutineItem[]): Sequence {
   const [voice] = useSetting('voice');
   return useMemo(() => {
     const items = adapt(original, conditions, CATALOGUE);
-    return { items, length: formatMinutes(estimateSeconds(items, findPose, voice)) };
+    return {
+      items,
+      length: formatMinutes(estimateSeconds(items, findPose, { voice, conditions })),
+    };
   }, [original, conditions, voice]);
 }

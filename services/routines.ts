@@ -49,6 +49,10 @@ export function itemsOfSession(
 }
 
 export function secondsOfSession(data: UserData, session: Session, today: Day): number {
-  const { conditions, voice } = data.settings;
-  return estimateSeconds(itemsOfSession(data, session, conditions, today) ?? [], findPose, voice);
+  const { settings } = data;
+  return estimateSeconds(
+    itemsOfSession(data, session, settings.conditions, today) ?? [],
+    findPose,
+    settings
+  );
 }

@@ -113,3 +113,12 @@ test('the daily task is registered, and stores both topics', async () => {
   await passTime(50);
   expect((await run).items).toHaveLength(1);
 });
+
+test('a feed that never answers is given up after 15 seconds', async () => {
+  globalThis.fetch = () => new Promise(() => {});
+  await renderApp('/news');
+  await passTime(14_000);
+  expect(screen.getByText('Loading the news')).toBeOnTheScreen();
+  await passTime(2000);
+  expect(screen.getByText('The news could not be loaded')).toBeOnTheScreen();
+});

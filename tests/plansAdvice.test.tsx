@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { CONDITION_NAMES } from '@/rules/conditions';
 import { TOO_MANY_PLANS } from '@/rules/plans/limits';
@@ -128,4 +128,13 @@ test.each([[[]], [[{}]]])('the plan list leads to the routines (plans: %j)', asy
   await press('Start from a routine');
   expect(screen).toHavePathname('/routines');
   expect(screen.queryByText('There is no such page')).toBeNull();
+});
+
+test('two swaps never bring in the same pose', async () => {
+  await openWithPlans('/plan/p0', { items: itemsOf('childs-pose', 'childs-pose') });
+  await hasBadKnee();
+  for (let swap = 0; swap < 2; swap++) fireEvent.press(screen.getAllByLabelText(/^Swap for/)[0]);
+  await press('Save');
+  const ids = storedPlans()[0].items.map(({ poseId }) => poseId);
+  expect(new Set([...ids, 'childs-pose']).size).toBe(3);
 });

@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { PlacesScreen } from '@/components/places/PlacesScreen';
-import { Ahead } from '@/components/shell/Ahead';
-
-export default function PlacesRoute(): ReactElement {
-  return (
-    <Ahead>
-      <PlacesScreen />
-    </Ahead>
-  );
-}
+export { PlacesScreen as default } from '@/components/places/PlacesScreen';

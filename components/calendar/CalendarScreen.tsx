@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { CourseEndNotice } from '@/components/routines/CourseEndNotice';
 import { RoutineShelf } from '@/components/routines/RoutineShelf';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -30,6 +31,7 @@ export function CalendarScreen(): ReactElement {
     <Screen inTab header={header}>
       <ScrollBody>
         {hasPlans && <TodayCard today={today} />}
+        <CourseEndNotice />
         <MonthAndDay />
         <Later>
           {!hasPlans && <RoutineShelf />}

@@ -11,7 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { usePose } from '@/hooks/useCatalogue';
 import { useConditions } from '@/hooks/useConditions';
 import { holdSeconds, type FormItem, type ItemActions } from '@/hooks/usePlanForm';
-import { isLongHold } from '@/rules/plans/cautions';
+import { shorterHold } from '@/rules/plans/cautions';
 import { holdError } from '@/rules/plans/validate';
 import { ownCautions } from '@/rules/poses/ownCautions';
 import { space, TOUCH_TARGET } from '@/theme';
@@ -39,6 +39,7 @@ export const ItemRow = memo(function ItemRow({
   const error = showsErrors ? holdError(holdSeconds(item.hold)) : undefined;
   const conditions = useConditions();
   const concerns = pose ? ownCautions(pose, conditions) : [];
+  const shorter = pose && shorterHold(pose, holdSeconds(item.hold), conditions);
   const setHold = (hold: string): void => actions.change(item.key, { hold });
 
   return (
@@ -94,16 +95,16 @@ export const ItemRow = memo(function ItemRow({
           {error}
         </AppText>
       )}
-      {pose && isLongHold(pose, holdSeconds(item.hold)) && (
+      {pose && shorter !== undefined && (
         <View style={styles.note}>
           <Banner
             tone="caution"
             icon="timer-outline"
             text={`Hold ${name} this long?`}
-            detail={`Up to ${pose.suggestedMaxHoldSec} seconds${pose.twoSided ? ' per side' : ''} is suggested.`}
+            detail={`Up to ${shorter} seconds${pose.twoSided ? ' per side' : ''} is suggested.`}
             action={{
-              label: `Use ${pose.suggestedMaxHoldSec} seconds`,
-              onPress: () => setHold(String(pose.suggestedMaxHoldSec)),
+              label: `Use ${shorter} seconds`,
+              onPress: () => setHold(String(shorter)),
             }}
           />
         </View>

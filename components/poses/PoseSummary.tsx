@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
+import { useTextScale } from '@/components/ui/textScale';
 import { useConditions } from '@/hooks/useConditions';
 import { DIFFICULTY_NAMES, OWN_CAUTION_NAMES } from '@/rules/poses/labels';
 import { ownCautionLevel } from '@/rules/poses/ownCautions';
@@ -14,6 +15,8 @@ import { OwnCautionTag } from './OwnCautionTag';
 import { PoseImage } from './PoseImage';
 
 const ONE_LINE_NAME = 14;
+/** From this text scale on, a row has the height for a second line of tags. */
+const ROOM_TO_WRAP = 1.7;
 
 /** Fills a row that centres its children. */
 export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
@@ -31,8 +34,8 @@ export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
         <AppText numberOfLines={1} variant="caption" color="second">
           {pose.nameSanskrit}
         </AppText>
-        <Row gap="xs" style={styles.tags}>
-          <Tag text={DIFFICULTY_NAMES[pose.difficulty]} />
+        <Row gap="xs" wrap={useTextScale() > ROOM_TO_WRAP} style={styles.tags}>
+          <Tag mayShrink text={DIFFICULTY_NAMES[pose.difficulty]} />
           <OwnCautionTag pose={pose} />
         </Row>
       </View>

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconLine } from '@/components/ui/IconLine';
 import { PushedHeader } from '@/components/ui/PushedHeader';
@@ -12,11 +11,12 @@ import { useCourseProgress } from '@/hooks/useRoutineCourse';
 import { useSequence } from '@/hooks/useRoutines';
 import type { Course } from '@/types/routine';
 
+import { CourseEndNotice } from './CourseEndNotice';
 import { LessonBrowser } from './LessonBrowser';
 import { ScheduleSheet } from './ScheduleSheet';
 
 export function CourseScreen({ course }: { course: Course }): ReactElement {
-  const { lessons, doneCount, isUnderWay, extend } = useCourseProgress();
+  const { lessons, doneCount, isUnderWay } = useCourseProgress();
   const { items } = useSequence(lessons[0].items);
   const [isScheduling, setScheduling] = useState(false);
   const footer = isUnderWay ? (
@@ -39,12 +39,7 @@ export function CourseScreen({ course }: { course: Course }): ReactElement {
             text={`${doneCount} of ${lessons.length} lessons done`}
           />
         )}
-        {extend && (
-          <Banner
-            text="Your plan ends before the last lesson"
-            action={{ label: 'Add days', onPress: extend }}
-          />
-        )}
+        <CourseEndNotice />
         <LessonBrowser lessons={lessons} firstShown={isUnderWay ? doneCount : 0} />
       </ScrollBody>
       {isScheduling && (

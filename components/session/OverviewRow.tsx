@@ -22,8 +22,9 @@ export function OverviewRow({ item }: { item: SessionItem }): ReactElement {
   if (!pose) {
     return <Banner tone="neutral" text="A pose is no longer in the catalogue, and is left out." />;
   }
-  const hold = describeHold(item.holdSec, pose.twoSided);
   const level = ownCautionLevel(pose, conditions);
+  const hold =
+    level === 'avoid' ? 'Left out unless you choose it' : describeHold(item.holdSec, pose.twoSided);
   return (
     <Tappable
       label={[pose.nameEnglish, hold, level && OWN_CAUTION_NAMES[level]].filter(Boolean).join(', ')}

@@ -46,7 +46,13 @@ export function PlayerControls({
         onPress={() => send(paused ? { type: 'resume' } : { type: 'pause', reason: 'user' })}
       />
       <Control icon="play-skip-forward" text="Next" onPress={() => send({ type: 'next' })} />
-      {canHoldNow(beat) ? (
+      {beat.phase === 'skip' ? (
+        <Control
+          icon="alert-circle-outline"
+          text="Do it now"
+          onPress={() => send({ type: 'doAnyway' })}
+        />
+      ) : canHoldNow(beat) ? (
         <Control icon="timer-outline" text="Hold now" onPress={() => send({ type: 'holdNow' })} />
       ) : (
         <Control

@@ -13,9 +13,9 @@ import { useConditions } from '@/hooks/useConditions';
 import { useResumePoint } from '@/hooks/usePlayerResume';
 import type { OpenSession } from '@/hooks/useSession';
 import { useSetting } from '@/hooks/useSetting';
-import { formatMinutes } from '@/rules/session/duration';
+import { estimateSeconds, formatMinutes } from '@/rules/session/duration';
+import { propsNeeded } from '@/rules/session/props';
 import type { ResumePoint } from '@/rules/session/resume';
-import { scriptSeconds, writeScript } from '@/rules/session/script';
 import { counted } from '@/utils/plural';
 
 import { OverviewRow } from './OverviewRow';
@@ -32,8 +32,13 @@ export function SessionOverview({
 }: SessionOverviewProps): ReactElement {
   const point = useResumePoint(session.id, items);
   const [voice] = useSetting('voice');
-  const script = writeScript(items, usePoseFinder(), { voice, conditions: useConditions() });
-  const minutes = formatMinutes(scriptSeconds(script));
+  const findPose = usePoseFinder();
+  const conditions = useConditions();
+  const props = propsNeeded(
+    items.flatMap(({ poseId }) => findPose(poseId) ?? []),
+    conditions
+  );
+  const minutes = formatMinutes(estimateSeconds(items, findPose, { voice, conditions }));
   return (
     <Screen
       header={<PushedHeader title={session.name} parent="/calendar" />}
@@ -69,6 +74,9 @@ export function SessionOverview({
           Put your phone where you can see it. After Start, the session runs by itself. Come out of
           any pose that hurts.
         </AppText>
+        {props.length > 0 && (
+          <Banner icon="cube-outline" text={`Have within reach: ${props.join(', ')}`} />
+        )}
         <VoiceChoice />
         {items.map((item, index) => (
           <OverviewRow key={index} item={item} />

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Tappable } from '@/components/ui/Tappable';
+import { useTextScale } from '@/components/ui/textScale';
 import { TOUCH_TARGET } from '@/theme';
 
 interface SettingsRowProps {
@@ -24,10 +25,11 @@ export function SettingsRow({
   onPress,
   children,
 }: SettingsRowProps): ReactElement {
+  const textScale = useTextScale();
   const row = (
-    <Row gap="md" style={styles.row}>
+    <Row gap="md" wrap={!onPress && textScale > 1} style={styles.row}>
       <Icon name={icon} color="accentText" />
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: 100 * textScale }]}>
         <AppText variant="strong">{label}</AppText>
         <AppText variant="caption" color="second">
           {description}
@@ -44,4 +46,7 @@ export function SettingsRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: TOUCH_TARGET }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET },
+  words: { flexGrow: 1, flexShrink: 1 },
+});

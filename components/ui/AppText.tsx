@@ -12,11 +12,14 @@ interface AppTextProps extends TextProps {
   centred?: boolean;
 }
 
+// As on the platforms, large type grows less, or its words would break in the middle.
+const MOST_SCALES: Partial<Record<keyof typeof typography, number>> = { display: 1.3, title: 1.5 };
+
 export function AppText({
   variant = 'body',
   color = 'text',
   centred,
-  maxFontSizeMultiplier = MOST_TEXT_SCALE,
+  maxFontSizeMultiplier = MOST_SCALES[variant] ?? MOST_TEXT_SCALE,
   style,
   ...rest
 }: AppTextProps): ReactElement {

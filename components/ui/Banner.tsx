@@ -40,7 +40,7 @@ export function Banner({
       style={[styles.banner, useToneStyles()[tone]]}
     >
       <Icon name={icon} size={20} color={ink} />
-      <View style={styles.words}>
+      <View style={[styles.words, detail !== undefined && styles.wide]}>
         <AppText variant="label" color={ink}>
           {text}
         </AppText>
@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.sm },
+  // Sends the action to a line of its own.
+  wide: { flexBasis: '80%' },
   action: { justifyContent: 'center', alignItems: 'flex-end', marginLeft: 'auto' },
   actionText: { textDecorationLine: 'underline' },
 });

@@ -4,7 +4,9 @@ import { View } from 'react-native';
 import { useColors, useScheme } from '@/contexts/ThemeContext';
 import { fonts, TOUCH_TARGET } from '@/theme';
 
+import { BROWSER_TEXT_SCALE } from './browserTextScale';
 import { Field, useInputStyles } from './Field';
+import { MOST_TEXT_SCALE } from './textScale';
 
 interface BrowserFieldProps {
   type: 'date' | 'time';
@@ -47,5 +49,5 @@ const bareInput: CSSProperties = {
   outline: 'none',
   background: 'transparent',
   fontFamily: fonts.regular,
-  fontSize: 16,
+  fontSize: 16 * Math.min(BROWSER_TEXT_SCALE, MOST_TEXT_SCALE),
 };

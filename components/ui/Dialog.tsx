@@ -5,15 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles, useToneStyles } from '@/contexts/ThemeContext';
 import { radius, space, tones, type Tone } from '@/theme';
 
-import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Message, type MessageProps } from './Message';
 
-interface DialogProps {
+interface DialogProps extends MessageProps {
   icon: IconName;
   tone?: Tone;
-  title: string;
-  sentence?: string;
   /** The back button, Escape and a press outside all call this. */
   onClose: () => void;
   /** Scrolls with the title when it does not fit. */
@@ -51,14 +49,7 @@ export function Dialog({
             <View style={[styles.disc, useToneStyles()[tone]]}>
               <Icon name={icon} size={28} color={tones[tone].ink} />
             </View>
-            <AppText role="heading" variant="heading" centred>
-              {title}
-            </AppText>
-            {sentence !== undefined && (
-              <AppText color="second" centred>
-                {sentence}
-              </AppText>
-            )}
+            <Message title={title} sentence={sentence} />
             {children}
           </ScrollView>
           <View style={styles.buttons}>{buttons}</View>

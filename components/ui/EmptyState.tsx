@@ -3,13 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/theme';
 
-import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { Message, type MessageProps } from './Message';
 
-interface EmptyStateProps {
+interface EmptyStateProps extends MessageProps {
   icon: IconName;
-  title: string;
-  sentence?: string;
   /** The buttons that lead on from here. */
   children?: ReactNode;
 }
@@ -18,14 +16,7 @@ export function EmptyState({ icon, title, sentence, children }: EmptyStateProps)
   return (
     <View style={styles.state}>
       <Icon name={icon} size={56} color="accent" />
-      <AppText role="heading" variant="heading" centred>
-        {title}
-      </AppText>
-      {sentence !== undefined && (
-        <AppText color="second" centred>
-          {sentence}
-        </AppText>
-      )}
+      <Message title={title} sentence={sentence} />
       <View style={styles.buttons}>{children}</View>
     </View>
   );

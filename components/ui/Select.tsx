@@ -4,6 +4,7 @@ import PickerSelect from 'react-native-picker-select';
 import { useScheme } from '@/contexts/ThemeContext';
 
 import { useInputStyles } from './Field';
+import { enlarged } from './textScale';
 
 const WIDTH = { minWidth: 104 };
 
@@ -25,7 +26,7 @@ export function Select<Value extends string>({
   onChange,
 }: SelectProps<Value>): ReactElement {
   const { box, text } = useInputStyles();
-  const input = [box, text, WIDTH];
+  const input = enlarged([box, text, WIDTH]);
   const chosen = options.find((option) => option.value === value)?.label;
   return (
     <PickerSelect

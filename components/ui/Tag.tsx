@@ -9,16 +9,18 @@ import { AppText } from './AppText';
 interface TagProps {
   text: string;
   tone?: Tone;
+  /** Gives way to the tag beside it. */
+  mayShrink?: boolean;
 }
 
 /** A pill that states a fact. For one that can be pressed, see Chip. */
-export function Tag({ text, tone = 'accent' }: TagProps): ReactElement {
+export function Tag({ text, tone = 'accent', mayShrink }: TagProps): ReactElement {
   return (
     <AppText
       variant="tag"
       numberOfLines={1}
       color={tones[tone].ink}
-      style={[styles.tag, useToneStyles()[tone]]}
+      style={[styles.tag, useToneStyles()[tone], mayShrink && styles.shrink]}
     >
       {text}
     </AppText>
@@ -27,11 +29,12 @@ export function Tag({ text, tone = 'accent' }: TagProps): ReactElement {
 
 const styles = StyleSheet.create({
   tag: {
-    flexShrink: 1,
+    maxWidth: '100%',
     borderWidth: 1,
     borderRadius: 11,
     overflow: 'hidden',
     paddingHorizontal: space.sm,
     paddingVertical: 1,
   },
+  shrink: { flexShrink: 1 },
 });

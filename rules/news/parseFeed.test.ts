@@ -1,8 +1,11 @@
 import { existsSync, readFileSync } from 'node:fs';
 
 import fc from 'fast-check';
+import * as v from 'valibot';
 
+import { NewsItemsSchema } from '@/rules/storedDataSchemas';
 import { rssOf } from '@/tests/fakes/rss';
+import { mangled } from '@/tests/support/mangled';
 
 import { parseFeed } from './parseFeed';
 import { storiesOf } from './stories';
@@ -73,4 +76,23 @@ const read = (name) => readFileSync(`../shared/news/${name}`, 'utf8');
       expect(() => parseFeed(text, 'yoga')).toThrow();
     }
   );
+});
+
+test('a mangled feed gives sound stories or an error of ours', () => {
+  const feed = rssOf({ title: 'Stretch &amp; breathe' }, { title: '108' }, { title: 'Rest' });
+  const outcomes = new Set();
+  const property = fc.property(mangled(feed), (xml) => {
+    let stories;
+    try {
+      stories = storiesOf(parseFeed(xml, 'yoga'));
+    } catch (error) {
+      outcomes.add('refused');
+      return expect(error.name).not.toMatch(/TypeError|RangeError/);
+    }
+    outcomes.add('read');
+    expect(v.parse(NewsItemsSchema, stories)).toEqual(stories);
+    for (const { link } of stories) expect(link).toMatch(/^https?:\/\/\S+$/i);
+  });
+  fc.assert(property, { seed: 5, numRuns: 600 });
+  expect(outcomes.size).toBe(2);
 });

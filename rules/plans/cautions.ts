@@ -1,4 +1,4 @@
-import { ownCautionLevel } from '@/rules/poses/ownCautions';
+import { ownCautionLevel, ownHoldLimit } from '@/rules/poses/ownCautions';
 import type { PlanDraft } from '@/types/plan';
 import type { Caution, Condition, Pose } from '@/types/pose';
 
@@ -53,7 +53,12 @@ export function concernFlag(cautions: PlanCautions): string | undefined {
   if (count > 0) return `${formatPoseCount(count)} ${count === 1 ? 'concerns' : 'concern'} you`;
 }
 
-/** A hold that may be saved, but is longer than the pose suggests. */
-export function isLongHold(pose: Pose, holdSec: number): boolean {
-  return holdError(holdSec) === undefined && holdSec > pose.suggestedMaxHoldSec;
+/** The hold to suggest in place of one that may be saved, but is too long for the pose or the user. */
+export function shorterHold(
+  pose: Pose,
+  holdSec: number,
+  conditions: readonly Condition[]
+): number | undefined {
+  const limit = Math.min(pose.suggestedMaxHoldSec, ownHoldLimit(pose, conditions));
+  return holdError(holdSec) === undefined && holdSec > limit ? limit : undefined;
 }

@@ -71,3 +71,9 @@ test('a name never drops out of the list while it is being typed', () => {
     { seed: 1, numRuns: 300 }
   );
 });
+
+test.each(['hips', 'Hip'])('"%s" finds the poses that work the hips', (query) => {
+  expect(createPoseSearch(CATALOGUE)(query).poses).toEqual(
+    expect.arrayContaining(CATALOGUE.filter(({ bodyAreas }) => bodyAreas.includes('hips')))
+  );
+});

@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js/basic';
 
-import type { Pose } from '@/types/pose';
+import { BODY_AREAS, type Pose } from '@/types/pose';
 
 import { soundOf, withDigits, withoutFillers, wordsOf } from './words';
 
@@ -109,6 +109,11 @@ export function createPoseSearch(poses: readonly Pose[]): (query: string) => Sea
       .map(({ pose }) => pose);
 
     const spelling = meant.join('');
+    const area = BODY_AREAS.find((name) => [spelling, `${spelling}s`].includes(name));
+    if (area) {
+      const working = poses.filter(({ bodyAreas }) => bodyAreas.includes(area));
+      return { poses: [...new Set([...direct, ...working])], nearMiss: false };
+    }
     if (direct.length > 0 || spelling.length < SHORTEST_GUESS) {
       return { poses: direct, nearMiss: false };
     }

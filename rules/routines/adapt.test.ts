@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { ownCautionLevel } from '@/rules/poses/ownCautions';
+import { STAND_INS } from '@/rules/poses/standIns';
 import { estimateSeconds } from '@/rules/session/duration';
 import { CATALOGUE, findPose } from '@/services/catalogue';
 import { COURSE, LESSONS, ROUTINES } from '@/services/routines';
 import { CONDITIONS, type Condition } from '@/types/pose';
 
 import { adapt, placeOf } from './adapt';
-import { STAND_INS } from './standIns';
 
 const SEQUENCES = [...ROUTINES, ...LESSONS];
 const changesOfPlace = (items: ReturnType<typeof adapt>) =>
@@ -29,8 +29,12 @@ test('every pose that a template or a stand-in names is a beginner pose', () => 
 });
 
 test.each(SEQUENCES)('$name takes 5 to 25 minutes and changes place at most twice', ({ items }) => {
-  expect(estimateSeconds(items, findPose, 'brief')).toBeGreaterThanOrEqual(5 * 60);
-  expect(estimateSeconds(items, findPose, 'full')).toBeLessThanOrEqual(25 * 60);
+  expect(
+    estimateSeconds(items, findPose, { voice: 'brief', conditions: [] })
+  ).toBeGreaterThanOrEqual(5 * 60);
+  expect(estimateSeconds(items, findPose, { voice: 'full', conditions: [] })).toBeLessThanOrEqual(
+    25 * 60
+  );
   expect(changesOfPlace(adapt(items, [], CATALOGUE))).toBeLessThanOrEqual(2);
 });
 
@@ -40,7 +44,7 @@ test('the course has 28 lessons of eight poses, and each week is longer than the
     estimateSeconds(
       LESSONS.slice(first, first + 7).flatMap(({ items }) => items),
       findPose,
-      'full'
+      { voice: 'full', conditions: [] }
     )
   );
   expect(weeks).toEqual([...new Set(weeks)].sort((a, b) => a - b));
@@ -83,4 +87,20 @@ test('in pregnancy nothing lies on the back or the front, and the rest is on the
     .map(({ poseId }) => poseId);
   expect(new Set(lying)).toEqual(new Set(['side-lying-rest']));
   expect(adaptedIds('wind-down', 'pregnancy').pop()).toBe('side-lying-rest');
+});
+
+test.each([
+  ['downward-dog', 'pregnancy', 20],
+  ['legs-up-the-wall', 'high-blood-pressure', 30],
+  ['corpse', 'knee', 120],
+  ['warrior-2', 'hip', 120],
+])('two minutes of %s with %s become %d seconds', (poseId, condition, holdSec) => {
+  expect(adapt([{ poseId, holdSec: 120 }], [condition], CATALOGUE)).toMatchObject([
+    { poseId, holdSec },
+  ]);
+});
+
+test('with high blood pressure, a forward fold keeps the head up', () => {
+  const fold = [{ poseId: 'standing-forward-bend', holdSec: 30 }];
+  expect(adapt(fold, ['high-blood-pressure'], CATALOGUE)).toMatchObject([{ poseId: 'wall-dog' }]);
 });

@@ -1,9 +1,8 @@
 import { MIN_HOLD_SEC } from '@/rules/plans/limits';
-import { alternativesTo, ownCautions } from '@/rules/poses/ownCautions';
+import { alternativesTo, ownCautions, ownHoldLimit } from '@/rules/poses/ownCautions';
+import { STAND_INS } from '@/rules/poses/standIns';
 import type { Condition, Family, Pose } from '@/types/pose';
 import type { AdaptedItem, RoutineItem } from '@/types/routine';
-
-import { STAND_INS } from './standIns';
 
 const UPRIGHT: readonly Family[] = ['standing', 'balance', 'wall'];
 
@@ -18,10 +17,18 @@ function liesOnBack({ id, family }: Pose): boolean {
   return family === 'on-the-back' && id !== 'side-lying-rest';
 }
 
+/** Its steps hang the head, which the advice for blood pressure and the heart rules out. */
+const isHeadDown = ({ cautions }: Pose): boolean =>
+  cautions.some(({ condition, level }) => condition === 'glaucoma' && level === 'avoid');
+
 /** Routines put poses on the back one after another, so in pregnancy even short ones add up. */
 function reasonToSwap(pose: Pose, conditions: readonly Condition[]): Condition | undefined {
   const [caution] = ownCautions(pose, conditions);
   if (caution?.level === 'avoid') return caution.condition;
+  if (isHeadDown(pose)) {
+    const pressure = conditions.find((name) => name === 'high-blood-pressure' || name === 'heart');
+    if (pressure) return pressure;
+  }
   return conditions.includes('pregnancy') && liesOnBack(pose) ? 'pregnancy' : undefined;
 }
 
@@ -44,7 +51,8 @@ function holdFor(standIn: Pose, pose: Pose, holdSec: number): number {
 
 /**
  * Swaps each pose that the user should avoid for one that is not yet in the sequence.
- * A pose that comes twice gets the same stand-in both times.
+ * A pose that comes twice gets the same stand-in both times. A hold is shortened where the
+ * user's caution asks for that.
  */
 export function adapt(
   items: readonly RoutineItem[],
@@ -71,5 +79,12 @@ export function adapt(
     return [{ poseId: standIn.id, holdSec, pose: standIn, swap: { from: pose, condition } }];
   };
   // From the end, so that the closing rest has first choice.
-  return [...items].reverse().flatMap(adaptOne).reverse();
+  return [...items]
+    .reverse()
+    .flatMap(adaptOne)
+    .reverse()
+    .map((item) => ({
+      ...item,
+      holdSec: Math.min(item.holdSec, ownHoldLimit(item.pose, conditions)),
+    }));
 }

@@ -1,22 +1,22 @@
 import type { Pose } from '@/types/pose';
-import type { Settings } from '@/types/userData';
 
-/** Typical seconds into and out of a pose, and over to its second side. */
-const EVERY_STEP = { inAndOut: 46, switching: 50 };
-const PACES = { full: EVERY_STEP, off: EVERY_STEP, brief: { inAndOut: 24, switching: 20 } };
+import { BREATH_MS, readingMs } from './pace';
+import { writeScript, type Guidance, type SessionItem } from './script';
 
-/** An item whose pose has left the catalogue takes no time, because the session passes over it. */
+/** How long a session takes with a voice of the usual pace and no touch. */
 export function estimateSeconds(
-  items: readonly { poseId: string; holdSec: number }[],
+  items: readonly SessionItem[],
   findPose: (id: string) => Pose | undefined,
-  voice: Settings['voice']
+  guidance: Guidance
 ): number {
-  const { inAndOut, switching } = PACES[voice];
-  return items.reduce((total, { poseId, holdSec }) => {
-    const pose = findPose(poseId);
-    if (!pose) return total;
-    return total + inAndOut + holdSec + (pose.twoSided ? switching + holdSec : 0);
-  }, 0);
+  const script = writeScript(items, findPose, guidance);
+  const leftOut = script.filter(({ phase }) => phase === 'skip').map(({ item }) => item);
+  return script
+    .filter(({ item, phase }) => !leftOut.includes(item) || phase === 'intro' || phase === 'skip')
+    .reduce(
+      (total, { ms, line }) => total + Math.max(ms, line ? readingMs(line) + BREATH_MS : 0) / 1000,
+      0
+    );
 }
 
 export function formatMinutes(seconds: number): string {

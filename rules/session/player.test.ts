@@ -32,7 +32,7 @@ test('a late report about an earlier line is ignored', () => {
 const action = fc.oneof(
   { weight: 6, arbitrary: fc.constantFrom({ type: 'tick' }, { type: 'lineOver', heard: true }) },
   fc.constantFrom(
-    ...['resume', 'next', 'previous', 'holdNow', 'extend'].map((type) => ({ type })),
+    ...['resume', 'next', 'previous', 'holdNow', 'doAnyway', 'extend'].map((type) => ({ type })),
     { type: 'pause', reason: 'away' },
     { type: 'lineOver', heard: false }
   )

@@ -25,7 +25,7 @@ export interface PlayerState {
 }
 
 export type PlayerAction =
-  | { type: 'tick' | 'resume' | 'next' | 'previous' | 'holdNow' | 'extend' }
+  | { type: 'tick' | 'resume' | 'next' | 'previous' | 'holdNow' | 'doAnyway' | 'extend' }
   | { type: 'pause'; reason: PauseReason }
   | { type: 'lineOver'; take: number; heard: boolean };
 
@@ -95,7 +95,11 @@ export function advance(state: PlayerState, event: PlayerEvent): PlayerState {
   }
   switch (event.type) {
     case 'tick':
-      return isDue(state, now) ? begin(state, at + 1, now) : state;
+      if (!isDue(state, now)) return state;
+      // Nobody can reach the phone from the mat, so a pose to avoid needs a touch to be taught.
+      return begin(state, beat.phase === 'skip' ? startOfItem(script, beat.item + 1) : at + 1, now);
+    case 'doAnyway':
+      return beat.phase === 'skip' ? begin({ ...state, paused: null }, at + 1, now) : state;
     case 'lineOver': {
       if (!state.speaking || event.take !== state.take) return state;
       // A line that no voice has said stays up for long enough to be read.

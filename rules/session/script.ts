@@ -1,10 +1,9 @@
-import { ownCautionLevel } from '@/rules/poses/ownCautions';
+import { ownCautionLevel, ownCautions } from '@/rules/poses/ownCautions';
 import { onSecondSide } from '@/rules/poses/sides';
 import type { PlanItem } from '@/types/plan';
 import type { Condition, Pose } from '@/types/pose';
 import type { Settings } from '@/types/userData';
 
-import { BREATH_MS, readingMs } from './pace';
 import { spokenCautions } from './spokenCautions';
 
 export type Phase = 'missing' | 'intro' | 'skip' | 'enter' | 'ready' | 'hold' | 'exit' | 'switch';
@@ -35,7 +34,7 @@ const STEP_MS = 3000;
 const GET_IN_MS = 8000;
 const CHIME_MS = 1200;
 const GET_OUT_MS = 4000;
-const TIME_TO_SKIP_MS = 10_000;
+const TIME_TO_CHOOSE_MS = 8000;
 
 const saying = (phase: Phase, label: string, line: string, ms = STEP_MS): Part => ({
   phase,
@@ -51,23 +50,41 @@ function introduction(pose: Pose, first: boolean, { conditions }: Guidance): Par
     saying('intro', label, `${label}, ${pose.nameEnglish}.`, 2000),
     ...spokenCautions(pose, conditions).map((line) => saying('intro', 'Cautions', line)),
   ];
-  if (ownCautionLevel(pose, conditions) !== 'avoid') return parts;
-  const offer = 'To leave this pose out, press Next, or rest until it is over.';
-  return [...parts, saying('skip', 'Not advised for you', offer, TIME_TO_SKIP_MS)];
+  const level = ownCautionLevel(pose, conditions);
+  if (level === 'modify')
+    return [...parts, saying('intro', 'Cautions', 'Where a step differs, keep to your caution.')];
+  if (!level) return parts;
+  const offer = 'This pose is left out, unless you press Do it now.';
+  return [...parts, saying('skip', 'Not advised for you', offer, TIME_TO_CHOOSE_MS)];
 }
 
-function oneSide(pose: Pose, holdSec: number, { voice }: Guidance): Part[] {
+function oneSide(pose: Pose, holdSec: number, { voice, conditions }: Guidance): Part[] {
   const wayIn = pose.steps.slice(0, -1);
   const wayOut = saying('exit', 'Come out', pose.steps[pose.steps.length - 1], GET_OUT_MS);
   const entering =
     voice === 'brief'
       ? [{ ...saying('enter', 'Get ready', pose.cue, GET_IN_MS), caption: wayIn.join(' ') }]
       : wayIn.map((step, index) => saying('enter', `Step ${index + 1} of ${wayIn.length}`, step));
-  const ready = voice === 'brief' ? 'And hold.' : `${pose.cue} And hold.`;
+  // The steps are everybody's, so the user's own advice has the last word and stays on screen.
+  const advice = [
+    ...new Set(
+      ownCautions(pose, conditions)
+        .filter(({ level }) => level === 'modify')
+        .map((own) => own.advice)
+    ),
+  ].join(' ');
+  const caption = advice || pose.cue;
+  const reminder = advice ? `For you: ${advice} ` : voice === 'brief' ? '' : `${pose.cue} `;
   return [
     ...entering,
-    { phase: 'ready', label: 'Settle in', caption: pose.cue, line: ready, ms: 1500 },
-    { phase: 'hold', label: 'Hold', caption: pose.cue, ms: holdSec * 1000 },
+    {
+      phase: 'ready',
+      label: advice ? 'For you' : 'Settle in',
+      caption,
+      line: `${reminder}And hold.`,
+      ms: 1500,
+    },
+    { phase: 'hold', label: 'Hold', caption, ms: holdSec * 1000 },
     { ...wayOut, line: undefined, ms: CHIME_MS, chime: true },
     wayOut,
   ];
@@ -96,12 +113,4 @@ export function writeScript(
     const switching = saying('switch', 'Other side', 'Switch sides.', 2000);
     return beats.concat(placed(true, switching, ...oneSide(onSecondSide(pose), holdSec, guidance)));
   });
-}
-
-/** How long a script takes with a voice of the usual pace. */
-export function scriptSeconds(script: readonly Beat[]): number {
-  return script.reduce(
-    (total, { ms, line }) => total + Math.max(ms, line ? readingMs(line) + BREATH_MS : 0) / 1000,
-    0
-  );
 }

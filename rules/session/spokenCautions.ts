@@ -32,7 +32,8 @@ function byName({ title, entries }: CautionGroup): string {
   return `${title} ${names.join(', ')}.`;
 }
 
-/** One line for each group: the user's own cautions in full, the others only named. */
+/** The user's own cautions in full. For someone who has set no conditions, all of them by name. */
 export function spokenCautions(pose: Pose, conditions: readonly Condition[]): string[] {
-  return groupCautions(pose, conditions).map((group) => (group.own ? inFull : byName)(group));
+  const groups = groupCautions(pose, conditions);
+  return conditions.length > 0 ? groups.filter(({ own }) => own).map(inFull) : groups.map(byName);
 }

@@ -7,6 +7,7 @@ import fc from 'fast-check';
 
 import { distanceM } from '@/rules/places/distance';
 import { createPlaceSource } from '@/rules/places/search';
+import { mangled } from '@/tests/support/mangled';
 
 import { importFile, mergeStudios } from './importStudios';
 import { packDataset } from './pack';
@@ -127,4 +128,39 @@ test('the index finds what a plain scan finds, also across the 180th meridian', 
   ['xalapa-overpass-raw.json', 1],
 ])('%s gives %i studios', (name, count) => {
   expect(importFile(`../shared/studios/${name}`).studios).toHaveLength(count);
+});
+
+test.each([
+  ['CSV', `${CSV}Strong Gym,-33.9,151.2,,https://example.org\n`],
+  ['Overpass', JSON.stringify({ elements: [{ lat: 52.5, lon: 13.4, tags }] })],
+  [
+    'GeoJSON',
+    JSON.stringify({
+      features: [{ geometry: { type: 'Point', coordinates: [13.4, 52.5] }, properties: tags }],
+    }),
+  ],
+])('a mangled %s file gives sound studios or a message', (_, text) => {
+  const outcomes = new Set();
+  const property = fc.property(mangled(text), (file) => {
+    let studios;
+    try {
+      ({ studios } = importFile(fileOf(file)));
+    } catch (error) {
+      outcomes.add('refused');
+      return expect(error.message).toMatch(
+        /^Cannot import (?!.*(Cannot read prop|is not a function|not iterable))/s
+      );
+    }
+    outcomes.add('read');
+    for (const { name, lat, lng, website } of studios) {
+      expect([name.trim() !== '', Math.abs(lat) <= 90, Math.abs(lng) <= 180]).toEqual([
+        true,
+        true,
+        true,
+      ]);
+      expect(website ?? 'https://none').toMatch(/^https?:\/\/\S+$/i);
+    }
+  });
+  fc.assert(property, { seed: 9, numRuns: 400 });
+  expect(outcomes.size).toBe(2);
 });
