@@ -106,3 +106,13 @@ test('a long streak is counted to its start, and every row follows the chosen da
   await press('Previous month');
   expect(screen.getAllByText('Completed')).toHaveLength(20);
 }, 30_000);
+
+test('the grid follows Today, and a midnight that starts a new month', async () => {
+  await renderApp('/calendar', { now: new Date(2027, 0, 31, 23, 59) });
+  for (const label of ['Previous month', 'Previous month']) await press(label);
+  expect(screen.getByTestId('day-2026-11-30')).toBeOnTheScreen();
+  await press('Today');
+  expect(screen.getByLabelText(/^Today, Sunday 31 January/)).toBeOnTheScreen();
+  await passTime(120_000);
+  expect(screen.getByLabelText(/^Today, Monday 1 February/)).toBeOnTheScreen();
+});

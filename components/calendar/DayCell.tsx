@@ -1,5 +1,4 @@
 import { createContext, memo, useContext, type ReactElement } from 'react';
-import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,7 +6,6 @@ import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/contexts/ThemeContext';
 import type { CalendarView } from '@/hooks/useCalendar';
 import { spokenDayLabel } from '@/rules/schedule/labels';
-import { radius } from '@/theme';
 import type { Day } from '@/types/plan';
 import type { DayMark } from '@/types/session';
 
@@ -51,15 +49,14 @@ const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }
       onPress={() => onChoose(isToday ? null : day)}
       style={styles.cell}
     >
-      <View style={[styles.disc, chosen && styles.chosen]}>
-        <AppText
-          variant={isToday || chosen ? 'strong' : 'body'}
-          color={chosen ? 'onFill' : isToday ? 'accentText' : 'text'}
-          maxFontSizeMultiplier={1.3}
-        >
-          {Number(day.slice(8))}
-        </AppText>
-      </View>
+      <AppText
+        variant={isToday || chosen ? 'strong' : 'body'}
+        color={chosen ? 'onFill' : isToday ? 'accentText' : 'text'}
+        maxFontSizeMultiplier={1.3}
+        style={[styles.disc, chosen && styles.chosen]}
+      >
+        {Number(day.slice(8))}
+      </AppText>
       <DayDot mark={mark} testID={mark && `dot-${mark}`} />
     </Tappable>
   );
@@ -67,12 +64,6 @@ const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }
 
 const useStyles = themedStyles((colors) => ({
   cell: { alignItems: 'center', gap: 1, paddingBottom: 6 },
-  disc: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
+  disc: { minWidth: 28, lineHeight: 28, textAlign: 'center', borderRadius: 14, overflow: 'hidden' },
   chosen: { backgroundColor: colors.fill },
 }));

@@ -5,7 +5,6 @@ import Calendar from 'react-native-calendars/src/calendar';
 import { Card } from '@/components/ui/Card';
 import type { CalendarView } from '@/hooks/useCalendar';
 import { useWeekStart } from '@/hooks/useWeekStart';
-import type { Month } from '@/rules/days';
 import { space } from '@/theme';
 
 import { DayCell, GridContext } from './DayCell';
@@ -13,11 +12,10 @@ import { Legend } from './Legend';
 import { MonthHeader } from './MonthHeader';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-/** Redrawn only for another month. Its header and cells follow the calendar by themselves. */
-const Page = memo(function Page({ month }: { month: Month }): ReactElement {
+/** Takes no props: its header and cells follow the calendar by themselves. */
+const Page = memo(function Page(): ReactElement {
   return (
     <Calendar
-      initialDate={`${month}-15`}
       firstDay={useWeekStart() % 7}
       hideExtraDays
       customHeader={MonthHeader}
@@ -32,7 +30,7 @@ export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElemen
   return (
     <Card style={styles.card}>
       <GridContext value={calendar}>
-        <Page month={calendar.month} />
+        <Page />
       </GridContext>
       <Legend />
     </Card>

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { memo, useContext, type ReactElement } from 'react';
+import { memo, useContext, useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,28 +15,36 @@ import { space } from '@/theme';
 
 import { GridContext } from './DayCell';
 
+/** The grid library passes these. */
 interface MonthHeaderProps {
-  /** The grid library's. Turning its page along with ours redraws the days once, in place. */
+  month: { getFullYear: () => number; getMonth: () => number };
   addMonth: (count: number) => void;
 }
 
-export function MonthHeader({ addMonth }: MonthHeaderProps): ReactElement | null {
+export function MonthHeader({ month: page, addMonth }: MonthHeaderProps): ReactElement | null {
   const calendar = useContext(GridContext);
+  const pageStart = new Date(page.getFullYear(), page.getMonth());
+  const lag = calendar ? differenceInCalendarMonths(momentOf(calendar.day), pageStart) : 0;
+  // After Today is pressed, and when midnight starts a new month.
+  useLayoutEffect(() => {
+    if (lag !== 0) addMonth(lag);
+  }, [lag, addMonth]);
   if (!calendar) return null;
+
   const { month, day, today, chooseDay } = calendar;
+  // Turning the library's page along with ours redraws the days once, in place.
   const turnPage = (count: number): void => {
     const first = dayOf(addMonths(momentOf(`${month}-01`), count));
     addMonth(count);
     chooseDay(monthOf(first) === monthOf(today) ? null : first);
   };
-  const toToday = (): void => turnPage(differenceInCalendarMonths(momentOf(today), momentOf(day)));
   return (
     <>
       <Row gap="xs" style={styles.header}>
         <AppText role="heading" aria-level={2} variant="subheading" style={styles.grow}>
           {formatMonth(month)}
         </AppText>
-        {day !== today && <Button variant="plain" title="Today" onPress={toToday} />}
+        {day !== today && <Button variant="plain" title="Today" onPress={() => chooseDay(null)} />}
         <IconButton icon="chevron-back" label="Previous month" onPress={() => turnPage(-1)} />
         <IconButton icon="chevron-forward" label="Next month" onPress={() => turnPage(1)} />
       </Row>
