@@ -11,10 +11,9 @@ test('Acceptance check 2: Pose search', async ({ page }) => {
   await page.getByRole('button', { name: 'Erase search text' }).click();
   const poses = catalogue.filter((pose) => pose.kind === 'pose');
   const seen = new Set();
-  await rows.first().hover();
   await expect(async () => {
     for (const text of await rows.allTextContents()) seen.add(text);
-    await page.mouse.wheel(0, 500);
+    await rows.last().evaluate((row) => row.scrollIntoView({ block: 'end' }));
     expect(seen.size).toBe(poses.length);
   }).toPass({ intervals: [50] });
 });

@@ -17,7 +17,10 @@ const TYPED = ['', 'warrior', '45', '-1', '<b>&"', '🧘'.repeat(45), ' '];
 function reachable() {
   const root = [...document.querySelectorAll('[aria-modal]')].pop() ?? document.body;
   const all = root.querySelectorAll<HTMLElement>('[role][aria-label][tabindex="0"], input[dir]');
-  return [...all].filter((one) => one.checkVisibility() && !one.closest('[aria-hidden=true]'));
+  // A browser lets only a real finger start a call.
+  return [...all].filter(
+    (one) => one.ariaLabel !== 'Call' && one.checkVisibility() && !one.closest('[aria-hidden=true]')
+  );
 }
 
 for (const [seed, start] of WALKS) {

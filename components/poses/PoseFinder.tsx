@@ -2,12 +2,12 @@ import { useCallback, useDeferredValue, useMemo, useRef, type ReactElement } fro
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SearchBar } from '@/components/ui/SearchBar';
-import { useTextScale } from '@/components/ui/textScale';
 import { prepareSearch, usePoseSearch } from '@/hooks/usePoseSearch';
 import { space } from '@/theme';
 import type { Pose } from '@/types/pose';
 
 import { FinderContext, FinderTop, FIRST_SCREENFUL } from './FinderTop';
+import { usePoseRowHeight } from './PoseSummary';
 
 interface PoseFinderProps {
   renderPose: (pose: Pose) => ReactElement;
@@ -15,14 +15,11 @@ interface PoseFinderProps {
   testID?: string;
 }
 
-// Fixed, because a list that measures its rows can lose its place in a fast scroll and stay blank.
-const ROW_HEIGHT = 104;
-
 /** The searchable, filterable catalogue. */
 export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElement {
   const search = usePoseSearch();
   const list = useRef<FlatList<Pose>>(null);
-  const height = Math.round(ROW_HEIGHT * useTextScale());
+  const height = usePoseRowHeight();
 
   // Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
   const renderRow = useCallback(

@@ -15,8 +15,14 @@ import { OwnCautionTag } from './OwnCautionTag';
 import { PoseImage } from './PoseImage';
 
 const ONE_LINE_NAME = 14;
-/** From this text scale on, a row has the height for a second line of tags. */
-const ROOM_TO_WRAP = 1.7;
+/** Above this text scale the tags take two lines. */
+const TAGS_WRAP_ABOVE = 1.3;
+
+/** Fixed, because a list that measures its rows can lose its place in a fast scroll and stay blank. */
+export function usePoseRowHeight(): number {
+  const scale = useTextScale();
+  return Math.round(scale * (scale > TAGS_WRAP_ABOVE ? 122 : 104));
+}
 
 /** Fills a row that centres its children. */
 export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
@@ -34,7 +40,7 @@ export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
         <AppText numberOfLines={1} variant="caption" color="second">
           {pose.nameSanskrit}
         </AppText>
-        <Row gap="xs" wrap={useTextScale() > ROOM_TO_WRAP} style={styles.tags}>
+        <Row gap="xs" wrap={useTextScale() > TAGS_WRAP_ABOVE} style={styles.tags}>
           <Tag mayShrink text={DIFFICULTY_NAMES[pose.difficulty]} />
           <OwnCautionTag pose={pose} />
         </Row>

@@ -73,6 +73,11 @@ const styles = StyleSheet.create({
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: space.sm },
   // Sends the action to a line of its own.
   wide: { flexBasis: '80%' },
-  action: { justifyContent: 'center', alignItems: 'flex-end', marginLeft: 'auto' },
+  action: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    alignItems: 'flex-end',
+    marginLeft: 'auto',
+  },
   actionText: { textDecorationLine: 'underline' },
 });
