@@ -32,20 +32,23 @@ const mudra: MudraSource = {
   suggestedMinutes: 3,
   gesture: {
     right: {
-      pose: { ...HAND_SHAPES.spread, thumb: [56, -4, 0, 15, 55] },
+      pose: { ...HAND_SHAPES.spread, thumb: [64, -10, 15, -5, 35] },
       straight: ['index', 'middle', 'ring', 'little'],
-      at: [0.7, 0, -1.7],
-      fingers: [0.75, 1, 0],
+      at: [-1, 0, -1.7],
+      fingers: [1.25, 1, 0],
       palm: [0, 0, -1],
+      wrist: { lean: -12 },
     },
+    // A little higher, so that its thumb comes through above the web of the right hand.
     left: {
-      pose: { ...HAND_SHAPES.spread, thumb: [56, 16, 0, 15, 55] },
+      pose: { ...HAND_SHAPES.spread, thumb: [58, 38, -15, 15, 60] },
       straight: ['index', 'middle', 'ring', 'little'],
-      at: [-0.7, 0, 1.7],
-      fingers: [-0.75, 1, 0],
+      at: [1, 1, 1.7],
+      fingers: [-1.25, 1, 0],
       palm: [0, 0, -1],
+      wrist: { lean: -12 },
     },
-    contacts: [['right thumb', 'left thumb']],
+    contacts: [['right thumb middle', 'left thumb end']],
     camera: { turn: 180, tilt: 5 },
   },
 };

@@ -51,7 +51,7 @@ const mudra: MudraSource = {
       ['right thumb tip', 'right ring tip'],
     ],
     marks: [['right thumb tip', 'right index tip', 'right ring tip']],
-    camera: { turn: 8, tilt: 8 },
+    camera: { turn: -38, tilt: 8 },
   },
 };
 

@@ -62,11 +62,11 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: 52, tilt: 14 },
+    camera: { turn: 52, tilt: 17 },
     pelvis: { up: 'forward 32 down', front: 'down 12 left' },
     spine: { twist: 62 },
     head: { gaze: 'left' },
-    rightArm: { upper: 'left', palm: 'up', reach: 15 },
+    rightArm: { upper: 'left', palm: 'up', hand: 'relaxed', reach: 15 },
     leftArm: { upper: 'forward 35 down', fingers: 'forward' },
     legs: { upper: 'down', lower: 'back' },
     mat: ['shin', 'right shoulder', 'right back of hand', 'head', 'left palm'],

@@ -49,13 +49,13 @@ export default {
   },
   posture: {
     camera: { turn: -14, tilt: 10 },
-    arms: { upper: 'up 4 in', palm: 'up', fingers: 'in', hand: 'together', shrug: 14 },
+    arms: { upper: 'up 7 in', palm: 'up', fingers: 'in', hand: 'interlaced', shrug: 10 },
     rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
     leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
     mat: ['seat', 'foot'],
     facts: [
       { aim: 'trunk', along: 'up' },
-      { apart: 'wrist', cm: 24 },
+      { apart: 'wrist', cm: 19 },
     ],
   },
 } satisfies PoseSource;

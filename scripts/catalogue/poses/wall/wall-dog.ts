@@ -54,9 +54,13 @@ export default {
     camera: { turn: -104, tilt: 8 },
     pelvis: { up: 'forward 10 up', front: 'down' },
     arms: { upper: 'forward 12 up', palm: 'forward', fingers: 'up' },
-    legs: { upper: 'down', toes: 'forward' },
+    legs: { upper: 'down 6 forward', lower: 'down 6 back', toes: 'forward' },
     mat: ['sole'],
-    facts: [{ stack: 'hip', over: 'ankle' }, { inLine: ['wrist', 'shoulder', 'hip'] }],
+    facts: [
+      { bend: 'knee', degrees: 12 },
+      { stack: 'hip', over: 'ankle' },
+      { inLine: ['wrist', 'shoulder', 'hip'] },
+    ],
     props: [{ prop: 'wall', at: 'forward', touching: ['palm'] }],
   },
 } satisfies PoseSource;
