@@ -37,6 +37,15 @@ test('a beginner pose leads only to beginner poses', () => {
   expect(leading.map((pose) => pose.id)).toEqual([]);
 });
 
+test('advice to kneel names some padding, unless the pose has a knee caution of its own', () => {
+  const KNEELS = /\bkneel|knees? (down|on the mat)|lower your knees?, /i;
+  const bare = poses
+    .filter((pose) => pose.cautions.every(({ condition }) => condition !== 'knee'))
+    .flatMap((pose) => [pose.easier.text, ...pose.cautions.map(({ advice }) => advice)])
+    .filter((words) => KNEELS.test(words) && !/blanket|cushion/.test(words));
+  expect(bare).toEqual([]);
+});
+
 const NAME_LIST = fromRoot('../shared/content/pose-names.tsv');
 
 (existsSync(NAME_LIST) ? test : test.skip)(

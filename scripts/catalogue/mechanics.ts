@@ -49,7 +49,7 @@ export const MECHANICS = {
   /** Shared with the knees or feet: Table Top, Plank. */
   'weight-on-hands': [
     ...modify(['wrist'], 'Put less weight on your hands, and rest as soon as your wrists ache.'),
-    ...modify(['shoulder'], 'Put less weight on your arms, and stay for only a breath or two.'),
+    ...modify(['shoulder'], 'Put less weight on your arms, and stay for only a few breaths.'),
   ],
   /** Arm balances, or most of the body on one hand. */
   'full-weight-on-hands': avoid(

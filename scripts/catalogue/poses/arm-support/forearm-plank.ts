@@ -26,7 +26,7 @@ export default {
   ],
   mistakes: ['Letting the hips sag or poke up.', 'Dropping the head.', 'Holding the breath.'],
   easier: {
-    text: 'Keep your knees on the mat, or stand and lean your forearms on a wall.',
+    text: 'Rest your knees on a folded blanket, or stand and lean your forearms on a wall.',
   },
   startsFrom: 'table-top',
   counterPose: 'childs-pose',
@@ -34,25 +34,27 @@ export default {
   suggestedMaxHoldSec: 60,
   mechanics: ['weight-on-forearms', 'strong-abdominal-work'],
   advice: {
-    pregnancy: 'Stand and lean lightly on your hands against a wall, breathing freely, instead.',
-    hernia: 'Stand and lean lightly on your hands against a wall, breathing freely, instead.',
-    shoulder: 'Lower your knees, or stand and lean your forearms on a wall.',
+    pregnancy: 'Stand and lean lightly on your forearms against a wall, breathing freely, instead.',
+    hernia: 'Stand and lean lightly on your forearms against a wall, breathing freely, instead.',
+    shoulder: 'Kneel on a blanket, or stand and lean your forearms on a wall.',
   },
   cautions: [
     {
       condition: 'high-blood-pressure',
       level: 'modify',
-      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+      advice:
+        'Kneel on a blanket or lean on a wall. Keep the hold short, and never hold your breath.',
     },
     {
       condition: 'heart',
       level: 'modify',
-      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+      advice:
+        'Kneel on a blanket or lean on a wall. Keep the hold short, and never hold your breath.',
     },
     {
       condition: 'lower-back',
       level: 'modify',
-      advice: 'Keep your knees down, and stop before your hips sag.',
+      advice: 'Kneel on a blanket or lean on a wall, and stop before your hips sag.',
     },
   ],
   posture: {

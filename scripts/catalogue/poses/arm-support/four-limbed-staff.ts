@@ -29,7 +29,7 @@ export default {
     'Letting the hips sag.',
   ],
   easier: {
-    text: 'Put your knees down and bend your elbows only a little, or stay in Plank.',
+    text: 'Rest your knees on a folded blanket and bend your elbows only a little, or stay in Plank.',
     poseId: 'plank',
   },
   startsFrom: 'plank',
@@ -45,17 +45,19 @@ export default {
     {
       condition: 'high-blood-pressure',
       level: 'modify',
-      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+      advice:
+        'Kneel on a blanket or lean on a wall. Keep the hold short, and never hold your breath.',
     },
     {
       condition: 'heart',
       level: 'modify',
-      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+      advice:
+        'Kneel on a blanket or lean on a wall. Keep the hold short, and never hold your breath.',
     },
     {
       condition: 'lower-back',
       level: 'modify',
-      advice: 'Keep your knees down, and stop before your hips sag.',
+      advice: 'Kneel on a blanket or lean on a wall, and stop before your hips sag.',
     },
   ],
   posture: {

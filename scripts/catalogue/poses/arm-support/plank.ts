@@ -54,7 +54,7 @@ export default {
   mechanics: ['weight-on-hands', 'strong-abdominal-work'],
   advice: {
     wrist: 'Rest on your forearms, with your elbows under your shoulders.',
-    shoulder: 'Lower your knees, or stand and lean on your hands against a wall.',
+    shoulder: 'Kneel on a blanket, or stand and lean on your hands against a wall.',
     pregnancy: 'Stand and lean lightly on your hands against a wall, breathing freely, instead.',
     hernia: 'Stand and lean lightly on your hands against a wall, breathing freely, instead.',
   },
@@ -62,17 +62,19 @@ export default {
     {
       condition: 'lower-back',
       level: 'modify',
-      advice: 'Keep your knees down, and stop before your hips sag.',
+      advice: 'Kneel on a blanket or lean on a wall, and stop before your hips sag.',
     },
     {
       condition: 'high-blood-pressure',
       level: 'modify',
-      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+      advice:
+        'Kneel on a blanket or lean on a wall. Keep the hold short, and never hold your breath.',
     },
     {
       condition: 'heart',
       level: 'modify',
-      advice: 'Keep your knees down and the hold short, and never hold your breath.',
+      advice:
+        'Kneel on a blanket or lean on a wall. Keep the hold short, and never hold your breath.',
     },
   ],
   posture: {

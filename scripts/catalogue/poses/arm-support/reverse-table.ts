@@ -63,12 +63,12 @@ export default {
     {
       condition: 'high-blood-pressure',
       level: 'modify',
-      advice: 'Stay for only a breath or two, and never hold your breath.',
+      advice: 'Stay for only a few breaths, and never hold your breath.',
     },
     {
       condition: 'heart',
       level: 'modify',
-      advice: 'Stay for only a breath or two, and never hold your breath.',
+      advice: 'Stay for only a few breaths, and never hold your breath.',
     },
   ],
   posture: {

@@ -57,7 +57,7 @@ export default {
   suggestedMaxHoldSec: 45,
   mechanics: ['full-weight-on-hands', 'strong-abdominal-work', 'unsteady-stance'],
   advice: {
-    balance: 'Put your lower knee on the mat, under your hip.',
+    balance: 'Put your lower knee on a folded blanket, under your hip.',
     pregnancy: 'Stand side-on to a wall and lean lightly on one hand, breathing freely, instead.',
     hernia: 'Stand side-on to a wall and lean lightly on one hand, breathing freely, instead.',
   },
@@ -65,22 +65,22 @@ export default {
     {
       condition: 'high-blood-pressure',
       level: 'modify',
-      advice: 'Put your lower knee down, keep the hold short and never hold your breath.',
+      advice: 'Put your lower knee on a blanket, keep the hold short and never hold your breath.',
     },
     {
       condition: 'heart',
       level: 'modify',
-      advice: 'Put your lower knee down, keep the hold short and never hold your breath.',
+      advice: 'Put your lower knee on a blanket, keep the hold short and never hold your breath.',
     },
     {
       condition: 'ankle',
       level: 'modify',
-      advice: 'Put your lower knee on the mat to share the weight.',
+      advice: 'Put your lower knee on a folded blanket to share the weight.',
     },
     {
       condition: 'lower-back',
       level: 'modify',
-      advice: 'Put your lower knee on the mat to share the weight.',
+      advice: 'Put your lower knee on a folded blanket to share the weight.',
     },
   ],
   posture: {

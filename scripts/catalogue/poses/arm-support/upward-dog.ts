@@ -60,7 +60,7 @@ export default {
     {
       condition: 'ankle',
       level: 'modify',
-      advice: 'Keep your knees on the mat, with a rolled towel under your ankles.',
+      advice: 'Keep your legs on the mat, with a rolled towel under your ankles.',
     },
   ],
   posture: {

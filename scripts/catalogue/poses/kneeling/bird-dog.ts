@@ -40,7 +40,7 @@ export default {
   suggestedMaxHoldSec: 45,
   mechanics: ['kneeling', 'weight-on-hands', 'arms-overhead', 'unsteady-stance'],
   advice: {
-    wrist: 'Rest on your fist, or come down onto your forearms and lift only the leg.',
+    wrist: 'Rest on your fist, or put your forearms on blocks and lift only the leg.',
     shoulder: 'Keep both hands on the mat and lift only the leg.',
     balance: 'Lift one limb at a time, and keep the other three on the mat.',
     pregnancy: 'Lift one limb at a time, and keep the other three on the mat.',

@@ -38,7 +38,7 @@ export default {
   mechanics: ['kneeling', 'weight-on-hands', 'gentle-rounding', 'neck-turned-or-tipped'],
   advice: {
     knee: 'Kneel on a folded blanket, or round your back while sitting on a chair.',
-    wrist: 'Rest on your fists or forearms, or round your back while sitting on a chair.',
+    wrist: 'Rest on your fists, or round your back while sitting on a chair.',
     osteoporosis: 'Tilt only your pelvis, and keep your upper back nearly flat.',
   },
   posture: {

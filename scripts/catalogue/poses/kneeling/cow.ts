@@ -35,7 +35,7 @@ export default {
   mechanics: ['kneeling', 'weight-on-hands', 'gentle-backbend', 'neck-turned-or-tipped'],
   advice: {
     knee: 'Kneel on a folded blanket, or arch your back while sitting on a chair.',
-    wrist: 'Rest on your fists or forearms, or arch your back while sitting on a chair.',
+    wrist: 'Rest on your fists, or arch your back while sitting on a chair.',
     neck: 'Keep looking at the mat.',
   },
   cautions: [

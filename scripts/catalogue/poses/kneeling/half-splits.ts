@@ -66,7 +66,7 @@ export default {
     {
       condition: 'lower-back',
       level: 'modify',
-      advice: 'Put your hands on blocks, bend your front knee and keep your back long.',
+      advice: 'Rest your hands lightly on blocks, bend your front knee and keep your back long.',
     },
     {
       condition: 'osteoporosis',

@@ -59,6 +59,11 @@ export default {
   },
   cautions: [
     {
+      condition: 'wrist',
+      level: 'modify',
+      advice: 'Put your forearms on blocks rather than leaning on your hands.',
+    },
+    {
       condition: 'lower-back',
       level: 'modify',
       advice: 'Keep your hands on blocks, so that your back stays long.',

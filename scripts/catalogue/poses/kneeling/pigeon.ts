@@ -62,10 +62,12 @@ export default {
   counterPose: 'downward-dog',
   defaultHoldSec: 30,
   suggestedMaxHoldSec: 90,
-  mechanics: ['lotus-legs', 'extreme-hip-range', 'gentle-backbend'],
+  mechanics: ['lotus-legs', 'extreme-hip-range', 'gentle-backbend', 'weight-on-hands'],
   advice: {
-    knee: 'Lie on your back and gently draw one thigh towards the opposite shoulder instead.',
-    ankle: 'Lie on your back and gently draw one thigh towards the opposite shoulder instead.',
+    wrist: 'Rest on your fists, or put your forearms on blocks.',
+    shoulder: 'Rest your chest on a bolster, so that your arms carry little weight.',
+    knee: 'Sit on a chair, hold behind one thigh and draw it gently towards you instead.',
+    ankle: 'Sit on a chair, hold behind one thigh and draw it gently towards you instead.',
   },
   posture: {
     camera: { turn: 36, tilt: 18 },

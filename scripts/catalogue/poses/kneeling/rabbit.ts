@@ -40,7 +40,7 @@ export default {
     'arms-bound',
   ],
   advice: {
-    shoulder: 'Put your palms on the mat beside your head instead of holding your heels.',
+    shoulder: 'Rest your forearms on the mat beside your head instead of holding your heels.',
 
     'high-blood-pressure':
       'Keep your hips down, and rest your head on a bolster level with your heart.',

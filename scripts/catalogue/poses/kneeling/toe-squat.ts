@@ -35,7 +35,7 @@ export default {
   mechanics: ['deep-knee-bend'],
   advice: {
     knee: 'Sit on a chair, slide one foot back and press its bent toes lightly into the floor instead.',
-    ankle: 'Keep your hands on the mat, so that your feet carry little weight.',
+    ankle: 'Lift your hips off your heels, so that your feet carry little weight.',
   },
   posture: {
     camera: { turn: -86, tilt: 8 },

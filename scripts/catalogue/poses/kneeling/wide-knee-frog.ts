@@ -46,7 +46,7 @@ export default {
     {
       condition: 'knee',
       level: 'avoid',
-      advice: 'Lie on your back with your legs up a wall, and let them part a little, instead.',
+      advice: 'Sit tall on a chair and step your feet and knees a little apart instead.',
     },
     {
       condition: 'lower-back',

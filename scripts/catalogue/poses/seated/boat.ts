@@ -59,12 +59,12 @@ export default {
     {
       condition: 'lower-back',
       level: 'avoid',
-      advice: 'Kneel on all fours and reach one leg back at a time instead.',
+      advice: 'Sit tall on a chair and lift one foot, then the other, instead.',
     },
     {
       condition: 'osteoporosis',
       level: 'avoid',
-      advice: 'Kneel on all fours and reach one leg back at a time instead.',
+      advice: 'Sit tall on a chair and lift one foot, then the other, instead.',
     },
     {
       condition: 'hip',

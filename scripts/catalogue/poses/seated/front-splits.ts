@@ -57,6 +57,13 @@ export default {
       'Keep your hands on blocks and lean forward, so that your lower back does not arch.',
     shoulder: 'Leave your arms down.',
   },
+  cautions: [
+    {
+      condition: 'wrist',
+      level: 'modify',
+      advice: 'Rest your forearms on the seat of a chair rather than leaning on your hands.',
+    },
+  ],
   posture: {
     camera: { turn: -62, tilt: 10 },
     range: 'advanced',

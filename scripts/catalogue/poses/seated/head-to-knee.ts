@@ -77,7 +77,7 @@ export default {
       'Use a strap, soften your straight knee and stay nearly upright. Stop if pain runs down a leg.',
     knee: 'Bend your folded knee less, with the foot beside your other calf, and put a cushion under that thigh.',
 
-    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    osteoporosis: 'Sit tall on a chair and straighten one leg at a time instead.',
   },
   posture: {
     camera: { turn: -58, tilt: 16 },

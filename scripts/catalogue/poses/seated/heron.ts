@@ -38,8 +38,8 @@ export default {
   suggestedMaxHoldSec: 60,
   mechanics: ['deep-knee-bend', 'deep-hip-bend', 'rounded-forward-fold'],
   advice: {
-    knee: 'Lie on your back and raise one leg at a time with a strap instead.',
-    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    knee: 'Sit tall on a chair and straighten one leg at a time instead.',
+    osteoporosis: 'Sit tall on a chair and straighten one leg at a time instead.',
     'lower-back': 'Use a strap, keep your raised knee bent and your back long.',
     pregnancy: 'Use a strap and keep the leg low, well clear of your belly.',
   },

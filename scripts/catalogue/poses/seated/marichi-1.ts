@@ -45,7 +45,7 @@ export default {
   suggestedMaxHoldSec: 60,
   mechanics: ['rounded-forward-fold', 'arms-bound', 'deep-hip-bend', 'knee-folded'],
   advice: {
-    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    osteoporosis: 'Sit tall on a chair and straighten one leg at a time instead.',
   },
   cautions: [
     {
@@ -56,7 +56,7 @@ export default {
     {
       condition: 'hernia',
       level: 'avoid',
-      advice: 'Lie on your back and raise one leg at a time with a strap instead.',
+      advice: 'Sit tall on a chair and straighten one leg at a time instead.',
     },
   ],
   posture: {

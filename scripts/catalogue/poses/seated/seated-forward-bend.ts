@@ -68,7 +68,7 @@ export default {
   advice: {
     'lower-back':
       'Bend your knees, hold a strap round your feet and stay nearly upright. Stop if pain runs down a leg.',
-    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    osteoporosis: 'Sit tall on a chair and straighten one leg at a time instead.',
     pregnancy: 'Take your legs apart to make room for your belly, and stay nearly upright.',
   },
   posture: {

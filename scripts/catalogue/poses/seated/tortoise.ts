@@ -35,13 +35,13 @@ export default {
   suggestedMaxHoldSec: 60,
   mechanics: ['rounded-forward-fold', 'extreme-hip-range'],
   advice: {
-    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    osteoporosis: 'Sit tall on a chair and straighten one leg at a time instead.',
   },
   cautions: [
     {
       condition: 'lower-back',
       level: 'avoid',
-      advice: 'Lie on your back and raise one leg at a time with a strap instead.',
+      advice: 'Sit tall on a chair and straighten one leg at a time instead.',
     },
     {
       condition: 'shoulder',
@@ -52,7 +52,7 @@ export default {
     {
       condition: 'hernia',
       level: 'avoid',
-      advice: 'Lie on your back and raise one leg at a time with a strap instead.',
+      advice: 'Sit tall on a chair and straighten one leg at a time instead.',
     },
     {
       condition: 'neck',

@@ -57,7 +57,7 @@ export default {
   suggestedMaxHoldSec: 120,
   mechanics: ['rounded-forward-fold', 'deep-hip-bend'],
   advice: {
-    osteoporosis: 'Lie on your back and raise one leg at a time with a strap instead.',
+    osteoporosis: 'Sit tall on a chair and straighten one leg at a time instead.',
     pregnancy:
       'Keep your legs less wide and stay nearly upright. Leave this pose out if you have pain at the front of your pelvis.',
   },

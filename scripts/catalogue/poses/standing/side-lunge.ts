@@ -40,7 +40,7 @@ export default {
   advice: {
     balance: 'Stay high, with both feet flat and your hands on the seat of a sturdy chair.',
     pregnancy: 'Stay high, with both feet flat and your hands on the seat of a sturdy chair.',
-    ankle: 'Stay high, and take some of your weight on your hands.',
+    ankle: 'Stay high, and hold the back of a sturdy chair.',
   },
   cautions: [
     {
