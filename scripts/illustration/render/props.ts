@@ -11,7 +11,8 @@ interface Standing {
 export type Prop =
   | (Standing & { kind: 'block'; height?: keyof typeof BLOCK_SIZES })
   | (Standing & { kind: 'bolster' })
-  | (Standing & { kind: 'blanket' })
+  /** A draped one is folded small, and curves over the bolster whose top is at `at`. */
+  | (Standing & { kind: 'blanket'; draped?: boolean })
   /** Unturned, its sitter faces +z, and its back is at -z. */
   | (Standing & { kind: 'chair' })
   /** `at` is on the foot of its face. Unturned, the face looks toward +z. */
@@ -26,6 +27,7 @@ export const BLOCK_SIZES = {
 } as const satisfies Record<string, Vec3>;
 export const BOLSTER_SIZE: Vec3 = [22, 20, 64];
 export const BLANKET_SIZE: Vec3 = [38, 6, 54];
+export const DRAPED_BLANKET_SIZE: Vec3 = [30, 5, 22];
 export const CHAIR = { seatHeight: 45, seatWidth: 42, backHeight: 84 } as const;
 export const STRAP_RADIUS = 0.7;
 
@@ -42,11 +44,17 @@ function bolsterField(): Field {
 }
 
 /** Two layers, joined by the fold along one side. */
-function blanketField(): Field {
-  const [width, height, length] = BLANKET_SIZE;
+function blanketField([width, height, length]: Vec3): Field {
   const layer = boxField([0, height / 4, 0], [width, height / 2 + 0.2, length], height / 4);
   const fold = boxField([width / 2 - height, height / 2, 0], [height * 2, height, length], 2);
   return (x, y, z) => Math.min(layer(x, Math.abs(y - height / 2), z), fold(x, y, z));
+}
+
+function drapedBlanketField(): Field {
+  const flat = blanketField(DRAPED_BLANKET_SIZE);
+  const radius = BOLSTER_SIZE[0] / 2;
+  return (x, y, z) =>
+    flat(radius * Math.atan2(x, y + radius), Math.hypot(x, y + radius) - radius, z);
 }
 
 function chairField(): Field {
@@ -87,7 +95,7 @@ function restingField(prop: Exclude<Prop, { kind: 'strap' }>): Field {
     case 'bolster':
       return bolsterField();
     case 'blanket':
-      return blanketField();
+      return prop.draped ? drapedBlanketField() : blanketField(BLANKET_SIZE);
     case 'chair':
       return chairField();
     case 'wall':

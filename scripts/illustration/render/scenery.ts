@@ -3,7 +3,15 @@ import { WORLD, dot, pointToWorld, type Frame, type Vec3 } from '../vector';
 import { boxField, inFrame, trim } from './field';
 import type { Mesh } from './mesh';
 import { boundsOfPoints, colourOf, plain, type Bounds, type Part } from './part';
-import { BLANKET_SIZE, CHAIR, fieldOfProp, frameOfProp, type Prop } from './props';
+import {
+  BLANKET_SIZE,
+  BOLSTER_SIZE,
+  CHAIR,
+  DRAPED_BLANKET_SIZE,
+  fieldOfProp,
+  frameOfProp,
+  type Prop,
+} from './props';
 import { partOfStrap } from './strap';
 import { cameraFrame, extentAlong } from './view';
 
@@ -41,10 +49,10 @@ function cork(): Part['paint'] {
   return (x, y, z) => (wave(x, y) + wave(y, z + x) + wave(z, x - y) > 1.5 ? fleck : plainCork);
 }
 
-function stripedBlanket(frame: Frame): Part['paint'] {
+function stripedBlanket(frame: Frame, length: number): Part['paint'] {
   const [wool, stripe] = ['#E2B6A4', '#F8EDE2'].map(colourOf);
   return inFrame(frame, (_x, _y, z) => {
-    const fromEnd = BLANKET_SIZE[2] / 2 - Math.abs(z);
+    const fromEnd = length / 2 - Math.abs(z);
     return Math.abs(Math.abs(fromEnd - 8) - 1.8) < 0.8 ? stripe : wool;
   });
 }
@@ -52,14 +60,17 @@ function stripedBlanket(frame: Frame): Part['paint'] {
 export function partOfProp(prop: Exclude<Prop, Wall>): Part {
   if (prop.kind === 'strap') return partOfStrap(prop.through);
   const frame = frameOfProp(prop);
+  const draped = prop.kind === 'blanket' && prop.draped;
+  const blanket = draped ? DRAPED_BLANKET_SIZE : BLANKET_SIZE;
   const { paint, room } = {
     block: { paint: cork(), room: [16, 24, 24] },
     bolster: { paint: plain('#B69BD6'), room: [24, 22, 66] },
-    blanket: { paint: stripedBlanket(frame), room: BLANKET_SIZE },
+    blanket: { paint: stripedBlanket(frame, blanket[2]), room: blanket },
     chair: { paint: plain('#DDB98C'), room: [48, CHAIR.backHeight, 48] },
   }[prop.kind];
   const [width, height, length] = room;
-  const bounds = boundsOfBox(frame, [0, height / 2, 0], [width, height, length]);
+  const hang = draped ? BOLSTER_SIZE[1] / 2 : 0;
+  const bounds = boundsOfBox(frame, [0, (height - hang) / 2, 0], [width, height + hang, length]);
   return { field: fieldOfProp(prop), bounds, detail: 0.7, paint, sheen: 0.1 };
 }
 

@@ -78,9 +78,17 @@ interface Shifted {
   shift?: { cm: number; toward: Heading };
 }
 
+interface Padding extends Shifted {
+  under: Spot[];
+  across?: boolean;
+  layers?: number;
+}
+
 export type PropSketch =
   | (Shifted & { prop: 'block'; under: Spot; height?: 'low' | 'medium' | 'high'; across?: boolean })
-  | (Shifted & { prop: 'blanket' | 'bolster'; under: Spot[]; across?: boolean; layers?: number })
+  | (Padding & { prop: 'blanket' })
+  /** `blanketUnder` rests on a small folded blanket that lies on the bolster. */
+  | (Padding & { prop: 'bolster'; blanketUnder?: Spot })
   | (Shifted & { prop: 'chair'; facing: Heading; seat?: Spot[]; backrest?: Spot[] })
   | { prop: 'wall'; at: Heading; touching: Spot[] }
   | { prop: 'strap'; through: Spot[] };

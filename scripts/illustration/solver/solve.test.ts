@@ -45,6 +45,23 @@ describe('solving', () => {
     expect(Math.abs(distanceToProp(sitting.props[0], seat))).toBeLessThan(2);
   });
 
+  test('a blanket on a bolster lies on top of it and carries the head', () => {
+    const reclining = solve({
+      pelvis: { up: 'back 40 up', front: 'up' },
+      spine: { bend: -30 },
+      arms: { upper: 'forward 35 out 25 down' },
+      legs: { upper: 'forward 5 down' },
+      mat: ['hips', 'heel'],
+      props: [{ prop: 'bolster', under: ['upper back'], blanketUnder: 'back of head' }],
+    });
+    const [bolster, blanket] = reclining.props;
+    const head = landmarkOf(reclining.figure, 'back of head').point(reclining.body);
+    expect(postureFaults(reclining)).toEqual([]);
+    expect(Math.abs(distanceToProp(bolster, blanket.at))).toBeLessThan(2);
+    expect(Math.abs(distanceToProp(blanket, head))).toBeLessThan(2);
+    expect(distanceToProp(bolster, head)).toBeGreaterThan(2);
+  });
+
   test('every patch of skin starts inside the flesh and finds its surface', () => {
     const { figure } = standing;
     for (const [name, { out, core, bones }] of Object.entries({

@@ -3,6 +3,7 @@ import {
   BLOCK_SIZES,
   BOLSTER_SIZE,
   CHAIR,
+  DRAPED_BLANKET_SIZE,
   STRAP_RADIUS,
   type Prop,
 } from '../render/props';
@@ -26,6 +27,9 @@ type Sketch<Kind> = Extract<PropSketch, { prop: Kind }>;
 
 /** How far a body sinks into a soft prop. */
 export const SQUASH = { blanket: 0.5, bolster: 3.5 };
+
+/** How far a blanket with weight on it sinks into a bolster. */
+const BLANKET_SINK = 1;
 
 /** A sitter's weight is this far in front of the middle of the seat. */
 const SITTING_FORWARD = 6;
@@ -64,12 +68,17 @@ function blocks(
   });
 }
 
-function padding(figure: Figure, sketch: Sketch<'blanket' | 'bolster'>): Support {
+/** It also reaches under `stacked`, which rests on another prop on top of it. */
+function padding(
+  figure: Figure,
+  sketch: Sketch<'blanket' | 'bolster'>,
+  stacked: Landmark[] = []
+): Support {
   const { prop: kind, layers = 1 } = sketch;
   const thickness = (kind === 'blanket' ? BLANKET_SIZE : BOLSTER_SIZE)[1];
   const rests = resting(figure, sketch.under, level(kind, thickness * layers - SQUASH[kind]));
   const place = (body: Body): Prop[] => {
-    const [x, , z] = floorUnder(rests.bearing, body, sketch.shift);
+    const [x, , z] = floorUnder([...rests.bearing, ...stacked], body, sketch.shift);
     const turn = sketch.across ? 90 : 0;
     return Array.from({ length: layers }, (_, layer) => ({
       kind,
@@ -78,6 +87,19 @@ function padding(figure: Figure, sketch: Sketch<'blanket' | 'bolster'>): Support
     }));
   };
   return { ...rests, place };
+}
+
+function bolster(figure: Figure, sketch: Sketch<'bolster'>): Support[] {
+  const { blanketUnder, layers = 1, across } = sketch;
+  if (!blanketUnder) return [padding(figure, sketch)];
+  const top = BOLSTER_SIZE[1] * layers - BLANKET_SINK;
+  const height = top + DRAPED_BLANKET_SIZE[1] - SQUASH.blanket;
+  const rests = resting(figure, [blanketUnder], level('blanket', height));
+  const place = (body: Body): Prop[] => {
+    const [x, , z] = floorUnder(rests.bearing, body);
+    return [{ kind: 'blanket', draped: true, turn: across ? 90 : 0, at: [x, top, z] }];
+  };
+  return [padding(figure, sketch, rests.bearing), { ...rests, place }];
 }
 
 function chair(
@@ -136,8 +158,9 @@ function propSupports(figure: Figure, sketch: PropSketch): Support | Support[] {
     case 'block':
       return blocks(figure, sketch);
     case 'blanket':
-    case 'bolster':
       return padding(figure, sketch);
+    case 'bolster':
+      return bolster(figure, sketch);
     case 'chair':
       return chair(figure, sketch);
     case 'wall':

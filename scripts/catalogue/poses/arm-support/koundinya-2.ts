@@ -61,14 +61,14 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: 10, tilt: 10 },
+    camera: { turn: 40, tilt: 14 },
     range: 'advanced',
     pelvis: { up: 'forward 4 down', front: 'down 15 right' },
     spine: { bend: 5, twist: 12 },
     head: { gaze: 'down 55 forward' },
     arms: { upper: 'back 12 down', lower: 'down', fingers: 'forward' },
     rightLeg: { upper: 'forward 48 right 2 up', point: 45 },
-    leftLeg: { upper: 'back 16 up', point: 55 },
+    leftLeg: { upper: 'back 11 up', point: 55 },
     mat: ['palm'],
     facts: [
       { touch: 'right thigh', to: 'right upper arm', from: 'up' },

@@ -22,9 +22,9 @@ export default {
   benefits: ['Stretches the chest and the front of the neck.', 'Strengthens the upper back.'],
   mistakes: ['Resting weight on the head.', 'Dropping the head back without lifting the chest.'],
   easier: {
-    text: 'Lie back along a bolster with your hips on the mat, so that it lifts your chest and supports your head.',
+    text: 'Lie back along a bolster with your hips on the mat, so that it lifts your chest. Put a folded blanket under your head.',
     imageDescription:
-      'A person lies with legs straight and their upper back and head along a bolster, arms resting palms up.',
+      'A person lies with legs straight and their upper back along a bolster, head on a folded blanket and arms resting palms up.',
     posture: {
       camera: { turn: -70, tilt: 28 },
       pelvis: { up: 'back 40 up', front: 'up' },
@@ -35,7 +35,8 @@ export default {
       props: [
         {
           prop: 'bolster',
-          under: ['upper back', 'back of head'],
+          under: ['upper back'],
+          blanketUnder: 'back of head',
           shift: { cm: 2, toward: 'back' },
         },
       ],

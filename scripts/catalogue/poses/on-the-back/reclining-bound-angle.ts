@@ -35,9 +35,9 @@ export default {
     'Pulling the heels so close that the lower back arches.',
   ],
   easier: {
-    text: 'Lie back along a bolster with your hips on the mat, and put a block under each knee.',
+    text: 'Lie back along a bolster with your hips on the mat. Put a folded blanket under your head and a block under each knee.',
     imageDescription:
-      'A person reclines along a bolster with soles together and each open knee resting on a block.',
+      'A person reclines along a bolster with their head on a folded blanket, soles together and each open knee resting on a block.',
     posture: {
       camera: { turn: -52, tilt: 28 },
       pelvis: { up: 'back 40 up', front: 'up' },
@@ -49,7 +49,8 @@ export default {
       props: [
         {
           prop: 'bolster',
-          under: ['upper back', 'back of head'],
+          under: ['upper back'],
+          blanketUnder: 'back of head',
           shift: { cm: 2, toward: 'back' },
         },
         { prop: 'block', under: 'outer knee', height: 'medium' },

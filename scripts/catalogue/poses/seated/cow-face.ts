@@ -10,7 +10,7 @@ export default {
   bodyAreas: ['shoulders', 'hips', 'arms'],
   twoSided: true,
   imageDescription:
-    'A person sits with one knee stacked on the other and feet out beside their hips, one elbow pointing up and the other down, hands joined behind their back.',
+    'Seen from behind, a person sits with one knee stacked on the other and feet beside their hips, one elbow up and the other down, fingers hooked between the shoulder blades.',
   steps: [
     'Sit with your knees bent, and slide your left foot under your right leg to your right hip.',
     'Cross your right knee on top of your left, and take that foot beside your left hip.',
@@ -80,11 +80,23 @@ export default {
     },
   ],
   posture: {
-    camera: { turn: 4, tilt: 16 },
+    camera: { turn: -134, tilt: 16 },
     range: 'advanced',
     head: { gaze: 'forward' },
-    leftArm: { upper: 'up 6 in', lower: 'down 35 back 25 in', hand: 'hook', palm: 'forward' },
-    rightArm: { upper: 'down 25 back', lower: 'up 40 in 10 back', hand: 'hook', palm: 'back' },
+    leftArm: {
+      upper: 'up 12 in',
+      lower: 'down 35 back 25 in',
+      hand: 'hook',
+      palm: 'forward',
+      fingers: 'down 25 in 10 back',
+    },
+    rightArm: {
+      upper: 'down 25 back',
+      lower: 'up 40 in 10 back',
+      hand: 'hook',
+      palm: 'back',
+      fingers: 'up 25 in',
+    },
     leftLeg: { upper: 'forward 20 in 5 down', lower: 'back 38 in', toes: 'back 30 in', point: 35 },
     rightLeg: {
       upper: 'forward 16 in 16 up',
@@ -96,7 +108,11 @@ export default {
     facts: [
       { apart: 'ankle', cm: 42 },
       { place: 'left hand', cm: 0, toward: 'left', of: 'upper back' },
-      { together: 'hand' },
+      // The top hand lies outside the lower one, so that the fingers curl into each other.
+      { place: 'left palm', cm: 10, toward: 'up', of: 'right palm' },
+      { place: 'left palm', cm: 3, toward: 'back', of: 'right palm' },
+      { place: 'left palm', cm: 5, toward: 'left', of: 'right palm' },
+      { aim: 'hip line', along: 'left' },
       { touch: 'right knee', to: 'left knee', from: 'up' },
       { aim: 'trunk', along: 'up' },
     ],

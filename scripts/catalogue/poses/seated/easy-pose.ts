@@ -9,7 +9,8 @@ export default {
   family: 'seated',
   bodyAreas: ['hips', 'back'],
   twoSided: false,
-  imageDescription: 'A person sits upright with shins crossed and hands resting on their knees.',
+  imageDescription:
+    'A person sits upright on a folded blanket with shins crossed and hands resting on their knees.',
   steps: [
     'Sit on the mat, or on the edge of a folded blanket.',
     'Cross your legs at the shins, with each foot under the opposite knee.',
@@ -68,12 +69,14 @@ export default {
       palm: 'down',
       hand: 'relaxed',
     },
-    rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
-    leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
-    mat: ['seat', 'foot'],
+    rightLeg: { upper: 'forward 36 out', lower: 'in 2 back 8 down', point: 40 },
+    leftLeg: { upper: 'forward 36 out', lower: 'in 26 back 8 down', point: 40 },
+    mat: ['foot'],
     facts: [
+      { place: 'knee', cm: 1, toward: 'down', of: 'hip' },
       { touch: 'palm', to: 'thigh', from: 'up' },
       { aim: 'trunk', along: 'up' },
     ],
+    props: [{ prop: 'blanket', under: ['seat'], across: true, shift: { cm: 11, toward: 'back' } }],
   },
 } satisfies PoseSource;

@@ -16,10 +16,10 @@ export default {
   bodyAreas: ['back', 'neck', 'hips'],
   twoSided: true,
   imageDescription:
-    'A person sits cross-legged and turns to the right, with the left hand on the right knee and the right hand on the mat behind.',
+    'A person sits cross-legged on a folded blanket and turns to the right, with the left hand on the right knee and the right hand on the blanket behind.',
   steps: [
     'Sit with your shins crossed, on a folded blanket if your back rounds.',
-    'Put your right hand on the mat behind you, and your left hand on your right knee.',
+    'Put your right hand on the mat or blanket behind you, and your left hand on your right knee.',
     'Breathe in and sit tall.',
     'Breathe out and turn your ribs, then your shoulders, to the right.',
     'Look gently towards your right shoulder, and keep breathing evenly.',
@@ -56,15 +56,15 @@ export default {
       reach: 18,
     },
     rightArm: { upper: 'down 24 back', fingers: 'back' },
-    rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
-    leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
-    mat: ['seat', 'foot', 'right palm'],
+    rightLeg: { upper: 'forward 36 out', lower: 'in 2 back 8 down', point: 40 },
+    leftLeg: { upper: 'forward 36 out', lower: 'in 26 back 8 down', point: 40 },
+    mat: ['foot'],
     facts: [
+      { place: 'knee', cm: 1, toward: 'down', of: 'hip' },
       { touch: 'left palm', to: 'right knee', from: 'up' },
       { aim: 'trunk', along: 'up' },
       { aim: 'hip line', along: 'left' },
-      { aim: 'right thigh', along: 'forward 35 right 8 up' },
-      { aim: 'left thigh', along: 'forward 35 left 8 up' },
     ],
+    props: [{ prop: 'blanket', under: ['seat', 'right palm'], shift: { cm: 7, toward: 'back' } }],
   },
 } satisfies PoseSource;

@@ -15,10 +15,10 @@ export default {
   bodyAreas: ['shoulders', 'arms', 'back', 'hands'],
   twoSided: false,
   imageDescription:
-    'A person sits cross-legged with arms straight overhead, fingers interlaced and palms turned up.',
+    'A person sits cross-legged on a folded blanket with arms straight overhead, fingers interlaced and palms turned up.',
   steps: [
-    'Sit tall with your shins crossed, and interlace your fingers in front of your chest.',
-    'Turn your palms away from you and straighten your elbows.',
+    'Sit tall with your shins crossed, on a folded blanket if your knees are above your hips.',
+    'Interlace your fingers in front of your chest, turn your palms away and straighten your elbows.',
     'Breathe in and lift your arms overhead, so that your palms face the ceiling.',
     'Keep your lower ribs in and your chin level, and breathe evenly.',
     'Breathe out, lower your arms and release your fingers.',
@@ -50,12 +50,14 @@ export default {
   posture: {
     camera: { turn: -14, tilt: 10 },
     arms: { upper: 'up 7 in', palm: 'up', fingers: 'in', hand: 'interlaced', shrug: 10 },
-    rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
-    leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
-    mat: ['seat', 'foot'],
+    rightLeg: { upper: 'forward 36 out', lower: 'in 2 back 8 down', point: 40 },
+    leftLeg: { upper: 'forward 36 out', lower: 'in 26 back 8 down', point: 40 },
+    mat: ['foot'],
     facts: [
+      { place: 'knee', cm: 1, toward: 'down', of: 'hip' },
       { aim: 'trunk', along: 'up' },
       { apart: 'wrist', cm: 19 },
     ],
+    props: [{ prop: 'blanket', under: ['seat'], across: true, shift: { cm: 11, toward: 'back' } }],
   },
 } satisfies PoseSource;

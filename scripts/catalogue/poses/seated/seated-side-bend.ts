@@ -15,10 +15,10 @@ export default {
   bodyAreas: ['back', 'shoulders', 'hips'],
   twoSided: true,
   imageDescription:
-    'A person sits cross-legged and leans to the right, with the right hand on the mat and the left arm reaching over the head.',
+    'A person sits cross-legged on a folded blanket and leans to the right, with the right hand on the mat and the left arm reaching over the head.',
   steps: [
-    'Sit tall with your shins crossed, and put your right hand on the mat beside you.',
-    'Breathe in and raise your left arm beside your ear.',
+    'Sit tall with your shins crossed, on a folded blanket if your knees are above your hips.',
+    'Put your right hand on the mat beside you. Breathe in and raise your left arm beside your ear.',
     'Breathe out and lean to the right, sliding your right hand away and softening that elbow.',
     'Keep your left sitting bone down and your chest facing forward.',
     'Breathe into your left ribs.',
@@ -44,14 +44,18 @@ export default {
     hip: 'Do this on a chair with your feet flat and your legs uncrossed.',
   },
   posture: {
-    camera: { turn: -8, tilt: 12 },
+    camera: { turn: -20, tilt: 14 },
     spine: { side: -44 },
     head: { side: -4 },
     leftArm: { upper: 'up 45 right', lower: 'up 60 right', palm: 'down 30 right', shrug: 12 },
     rightArm: { upper: 'down 15 out 15 back', lower: 'down 50 out', fingers: 'right' },
-    rightLeg: { upper: 'forward 36 out 15 up', lower: 'in 2 back 20 down', point: 40 },
-    leftLeg: { upper: 'forward 36 out 15 up', lower: 'in 26 back 20 down', point: 40 },
-    mat: ['seat', 'foot', 'right palm'],
-    facts: [{ aim: 'hip line', along: 'left' }],
+    rightLeg: { upper: 'forward 36 out', lower: 'in 2 back 8 down', point: 40 },
+    leftLeg: { upper: 'forward 36 out', lower: 'in 26 back 8 down', point: 40 },
+    mat: ['foot', 'right palm'],
+    facts: [
+      { place: 'knee', cm: 1, toward: 'down', of: 'hip' },
+      { aim: 'hip line', along: 'left' },
+    ],
+    props: [{ prop: 'blanket', under: ['seat'], across: true, shift: { cm: 11, toward: 'back' } }],
   },
 } satisfies PoseSource;
