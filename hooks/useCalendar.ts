@@ -1,38 +1,45 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { startTransition, useDeferredValue, useEffect, useMemo, useState } from 'react';
 
-import { monthOf, type Month } from '@/rules/days';
-import { monthMarks } from '@/rules/schedule/marks';
-import { sessionsOn } from '@/rules/schedule/sessions';
+import type { Schedule } from '@/rules/schedule/sessions';
 import { useToday } from '@/stores/today';
 import { useUserData } from '@/stores/userData';
 import type { Day } from '@/types/plan';
-import type { DayMark, Session } from '@/types/session';
 
 import { useUnhurriedData } from './useUnhurriedData';
 
 export interface CalendarView {
+  schedule: Schedule;
   today: Day;
   day: Day;
-  month: Month;
-  marks: Record<Day, DayMark>;
-  sessions: Session[];
+}
+
+interface Calendar {
+  grid: CalendarView;
+  /** Follows a change of day in a later render, so it never delays the grid. */
+  list: CalendarView;
+  /** Follows any change after the list has, for what is drawn ahead. Null at first. */
+  settled: CalendarView | null;
   /** Null follows today, also past midnight. */
   chooseDay: (day: Day | null) => void;
 }
 
-export function useCalendar(): CalendarView {
+export function useCalendar(): Calendar {
   const today = useToday();
   const [chosen, chooseDay] = useState<Day | null>(null);
   // Under another screen the calendar keeps up, but after that screen has answered.
   const isFocused = useIsFocused();
   const unhurried = useUnhurriedData();
   const schedule = useUserData(({ data }) => (isFocused ? data : unhurried));
+
   const day = chosen ?? today;
-  const month = monthOf(day);
-  const marks = useMemo(() => monthMarks(schedule, month, today), [schedule, month, today]);
-  const sessions = useMemo(() => sessionsOn(schedule, day), [schedule, day]);
-  return { today, day, month, marks, sessions, chooseDay };
+  const listed = useDeferredValue(day);
+  const list = useMemo(() => ({ schedule, today, day: listed }), [schedule, today, listed]);
+  const [settled, settle] = useState<CalendarView | null>(null);
+  useEffect(() => {
+    if (isFocused) startTransition(() => settle(list));
+  }, [isFocused, list]);
+  return { grid: { schedule, today, day }, list, settled, chooseDay };
 }
 
 /** Decides which parts the calendar tab shows. */

@@ -16,11 +16,17 @@ function tryToLeave(): void {
 }
 
 /** Holds back any way of leaving the screen, and returns the two answers while one is due. */
-export function usePlanLeaveGuard(hasUnsavedChanges: boolean): LeaveQuestion | null {
+export function usePlanLeaveGuard(
+  isChanged: boolean,
+  isSaved: () => boolean
+): LeaveQuestion | null {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setHeldBack(data.action));
-  usePlanBrowserExits(hasUnsavedChanges, tryToLeave);
+  // Asked at the moment of leaving, so that a save need not wait for a render to get past.
+  usePreventRemove(isChanged, ({ data: { action } }) =>
+    isSaved() ? navigation.dispatch(action) : setHeldBack(action)
+  );
+  usePlanBrowserExits(isChanged, tryToLeave);
 
   if (!heldBack) return null;
   return {

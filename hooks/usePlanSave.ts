@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { newPlanId, savePlan } from '@/stores/plans';
 import type { PlanDraft } from '@/types/plan';
@@ -10,26 +10,21 @@ import { useOnce } from './useOnce';
 interface PlanSave {
   /** Says whether this call stored the plan. */
   save: (draft: PlanDraft) => Promise<boolean>;
-  isSaved: boolean;
+  isSaved: () => boolean;
 }
 
 /** Writes the editor's plan once, then returns to the plan list. A failure stays on the form. */
 export function usePlanSave(existingId: string | undefined): PlanSave {
   const attempt = useAttempt();
   const [id] = useState(() => existingId ?? newPlanId());
-  const [isSaved, setSaved] = useState(false);
+  const saved = useRef(false);
   const once = useOnce();
-
-  // After a render, so that the question about unsaved changes has been switched off.
-  useEffect(() => {
-    if (isSaved) router.dismissTo('/plans');
-  }, [isSaved]);
 
   const save = (draft: PlanDraft): Promise<boolean> =>
     once(async () => {
-      const worked = await attempt(savePlan(id, draft));
-      setSaved(worked);
-      return worked;
+      saved.current = await attempt(savePlan(id, draft));
+      if (saved.current) router.dismissTo('/plans');
+      return saved.current;
     });
-  return { save, isSaved };
+  return { save, isSaved: () => saved.current };
 }

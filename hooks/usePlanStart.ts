@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { copyOfPlan } from '@/rules/plans/copy';
 import { draftOf, emptyDraft } from '@/rules/plans/draft';
 import { useToday } from '@/stores/today';
-import type { Plan, PlanDraft } from '@/types/plan';
+import type { PlanDraft } from '@/types/plan';
 import type { Pose } from '@/types/pose';
-
-import { usePlans } from './usePlans';
+import { useUserData } from '@/stores/userData';
 
 /** What the editor opens with: the plan, a copy of the one in `?copyOf=`, or a new one. */
-export function usePlanStart(plan: Plan | undefined, firstPose: Pose | undefined): PlanDraft {
+export function usePlanStart(planId: string | undefined, firstPose: Pose | undefined): PlanDraft {
   const today = useToday();
-  const plans = usePlans();
   const { copyOf } = useLocalSearchParams<{ copyOf?: string }>();
   const [start] = useState<PlanDraft>(() => {
+    const { plans } = useUserData.getState().data;
+    const plan = plans.find(({ id }) => id === planId);
     if (plan) return draftOf(plan);
     const original = plans.find(({ id, courseId }) => id === copyOf && courseId === undefined);
     if (original) return copyOfPlan(original, plans, today);

@@ -16,8 +16,8 @@ export function usePlans(): Plan[] {
   return useUserData((state) => state.data.plans);
 }
 
-export function usePlan(id: string): Plan | undefined {
-  return useUserData((state) => state.data.plans.find((plan) => plan.id === id));
+export function useHasPlan(id: string): boolean {
+  return useUserData((state) => state.data.plans.some((plan) => plan.id === id));
 }
 
 export function useCompletedCount(planId: string): number {

@@ -57,6 +57,11 @@ export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
 
+export function addMonths(month: Month, count: number): Month {
+  const [year, monthNumber] = month.split('-').map(Number);
+  return monthOf(fromUtcMs(Date.UTC(year, monthNumber - 1 + count)));
+}
+
 export function daysOfMonth(month: Month): Day[] {
   const [year, monthNumber] = month.split('-').map(Number);
   const length = new Date(Date.UTC(year, monthNumber, 0)).getUTCDate();

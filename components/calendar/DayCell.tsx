@@ -4,27 +4,35 @@ import type { DateData } from 'react-native-calendars';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/contexts/ThemeContext';
-import type { CalendarView } from '@/hooks/useCalendar';
 import { spokenDayLabel } from '@/rules/schedule/labels';
 import type { Day } from '@/types/plan';
 import type { DayMark } from '@/types/session';
 
 import { DayDot } from './DayDot';
 
-/** The grid library passes its cells nothing of ours, so they read the calendar from here. */
-export const GridContext = createContext<CalendarView | null>(null);
+export type ChooseDay = (day: Day | null) => void;
+
+interface Page {
+  marks: Record<Day, DayMark>;
+  today: Day;
+  chosen: Day | null;
+  onChoose: ChooseDay;
+}
+
+/** The grid library passes its cells nothing of ours, so they read their page from here. */
+export const PageContext = createContext<Page | null>(null);
 
 export function DayCell({ date }: { date?: DateData }): ReactElement | null {
-  const calendar = useContext(GridContext);
-  if (!calendar || !date) return null;
+  const page = useContext(PageContext);
+  if (!page || !date) return null;
   const day = date.dateString;
   return (
     <DayButton
       day={day}
-      today={calendar.today}
-      mark={calendar.marks[day]}
-      chosen={day === calendar.day}
-      onChoose={calendar.chooseDay}
+      today={page.today}
+      mark={page.marks[day]}
+      chosen={day === page.chosen}
+      onChoose={page.onChoose}
     />
   );
 }
@@ -34,7 +42,7 @@ interface DayButtonProps {
   today: Day;
   mark: DayMark | undefined;
   chosen: boolean;
-  onChoose: CalendarView['chooseDay'];
+  onChoose: ChooseDay;
 }
 
 const DayButton = memo(function DayButton({ day, today, mark, chosen, onChoose }: DayButtonProps) {

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -6,22 +6,22 @@ import { Later } from '@/components/ui/Later';
 import type { CalendarView } from '@/hooks/useCalendar';
 import { usePlanActions } from '@/hooks/usePlans';
 import { formatDay } from '@/rules/schedule/labels';
+import { sessionsOn } from '@/rules/schedule/sessions';
 
 import { SessionRow } from './SessionRow';
 
 /** As many rows as fit on a phone under a part of the grid. */
 const ROWS_AT_ONCE = 2;
 
-export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElement {
-  const { day, today, sessions } = calendar;
+export const DaySessions = memo(function DaySessions({
+  day,
+  today,
+  schedule,
+}: CalendarView): ReactElement {
   const { startNew } = usePlanActions();
-  // After a change of day the lower rows follow in a later render, so they never delay the grid.
-  const settled = useDeferredValue(sessions);
-  const rows =
-    sessions.length > ROWS_AT_ONCE && settled[0]?.date !== day
-      ? [...sessions.slice(0, ROWS_AT_ONCE), ...settled.slice(ROWS_AT_ONCE)]
-      : sessions;
-  const cards = rows.map((session, place) => (
+  const sessions = sessionsOn(schedule, day);
+  // Keyed by place, so that another day refills the rows.
+  const cards = sessions.map((session, place) => (
     <SessionRow key={place} session={session} today={today} />
   ));
   return (
@@ -39,4 +39,4 @@ export function DaySessions({ calendar }: { calendar: CalendarView }): ReactElem
       )}
     </>
   );
-}
+});

@@ -7,11 +7,11 @@ import { MonthGrid } from './MonthGrid';
 
 /** Holds the chosen day, so that choosing another redraws nothing else on the screen. */
 export function MonthAndDay(): ReactElement {
-  const calendar = useCalendar();
+  const { grid, list, settled, chooseDay } = useCalendar();
   return (
     <>
-      <MonthGrid calendar={calendar} />
-      <DaySessions calendar={calendar} />
+      <MonthGrid shown={grid} settled={settled} onChoose={chooseDay} />
+      <DaySessions {...list} />
     </>
   );
 }

@@ -1,43 +1,45 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Calendar from 'react-native-calendars/src/calendar';
 
 import { Card } from '@/components/ui/Card';
 import type { CalendarView } from '@/hooks/useCalendar';
-import { useWeekStart } from '@/hooks/useWeekStart';
+import { addMonths, monthOf } from '@/rules/days';
 import { space } from '@/theme';
 
-import { DayCell, GridContext } from './DayCell';
+import type { ChooseDay } from './DayCell';
 import { Legend } from './Legend';
 import { MonthHeader } from './MonthHeader';
+import { MonthPage } from './MonthPage';
 
-const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
-/** Takes no props: its header and cells follow the calendar by themselves. */
-const Page = memo(function Page(): ReactElement {
-  return (
-    <Calendar
-      firstDay={useWeekStart() % 7}
-      hideExtraDays
-      customHeader={MonthHeader}
-      dayComponent={DayCell}
-      theme={GRID_THEME}
-      style={styles.grid}
-    />
-  );
-});
+interface MonthGridProps {
+  shown: CalendarView;
+  settled: CalendarView | null;
+  onChoose: ChooseDay;
+}
 
-export function MonthGrid({ calendar }: { calendar: CalendarView }): ReactElement {
+/** The months on either side are drawn ahead and hidden, so that turning to one only shows it. */
+export function MonthGrid({ shown, settled, onChoose }: MonthGridProps): ReactElement {
+  const front = monthOf(shown.day);
+  const ahead = settled ? [-1, 0, 1].map((count) => addMonths(monthOf(settled.day), count)) : [];
   return (
     <Card style={styles.card}>
-      <GridContext value={calendar}>
-        <Page />
-      </GridContext>
+      <MonthHeader day={shown.day} today={shown.today} onChoose={onChoose} />
+      {[...new Set([...ahead, front])].sort().map((month) => {
+        const { schedule, today } = month === front ? shown : (settled ?? shown);
+        return (
+          <MonthPage
+            key={month}
+            month={month}
+            schedule={schedule}
+            today={today}
+            chosen={month === front ? shown.day : null}
+            onChoose={onChoose}
+          />
+        );
+      })}
       <Legend />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { padding: space.xs, paddingBottom: space.sm },
-  grid: { paddingLeft: 0, paddingRight: 0 },
-});
+const styles = StyleSheet.create({ card: { padding: space.xs, paddingBottom: space.sm } });

@@ -1,42 +1,30 @@
-import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { memo, useContext, useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
 import { useWeekStart } from '@/hooks/useWeekStart';
-import { dayOf, momentOf, monthOf } from '@/rules/days';
+import { addMonths, monthOf, type Month } from '@/rules/days';
 import { formatMonth, shortWeekdayName } from '@/rules/schedule/labels';
 import { weekdaysFrom } from '@/rules/schedule/weeks';
 import { space } from '@/theme';
+import type { Day } from '@/types/plan';
 
-import { GridContext } from './DayCell';
+import type { ChooseDay } from './DayCell';
 
-/** The grid library passes these. */
 interface MonthHeaderProps {
-  month: { getFullYear: () => number; getMonth: () => number };
-  addMonth: (count: number) => void;
+  day: Day;
+  today: Day;
+  onChoose: ChooseDay;
 }
 
-export function MonthHeader({ month: page, addMonth }: MonthHeaderProps): ReactElement | null {
-  const calendar = useContext(GridContext);
-  const pageStart = new Date(page.getFullYear(), page.getMonth());
-  const lag = calendar ? differenceInCalendarMonths(momentOf(calendar.day), pageStart) : 0;
-  // After Today is pressed, and when midnight starts a new month.
-  useLayoutEffect(() => {
-    if (lag !== 0) addMonth(lag);
-  }, [lag, addMonth]);
-  if (!calendar) return null;
-
-  const { month, day, today, chooseDay } = calendar;
-  // Turning the library's page along with ours redraws the days once, in place.
-  const turnPage = (count: number): void => {
-    const first = dayOf(addMonths(momentOf(`${month}-01`), count));
-    addMonth(count);
-    chooseDay(monthOf(first) === monthOf(today) ? null : first);
+export function MonthHeader({ day, today, onChoose }: MonthHeaderProps): ReactElement {
+  const month = monthOf(day);
+  const turnTo = (next: Month): void => {
+    onChoose(next === monthOf(today) ? null : `${next}-01`);
+    AccessibilityInfo.announceForAccessibility(formatMonth(next));
   };
   return (
     <>
@@ -44,9 +32,19 @@ export function MonthHeader({ month: page, addMonth }: MonthHeaderProps): ReactE
         <AppText role="heading" aria-level={2} variant="subheading" style={styles.grow}>
           {formatMonth(month)}
         </AppText>
-        {day !== today && <Button variant="plain" title="Today" onPress={() => chooseDay(null)} />}
-        <IconButton icon="chevron-back" label="Previous month" onPress={() => turnPage(-1)} />
-        <IconButton icon="chevron-forward" label="Next month" onPress={() => turnPage(1)} />
+        {day !== today && (
+          <Button variant="plain" title="Today" onPress={() => turnTo(monthOf(today))} />
+        )}
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => turnTo(addMonths(month, -1))}
+        />
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          onPress={() => turnTo(addMonths(month, 1))}
+        />
       </Row>
       <WeekdayNames />
     </>

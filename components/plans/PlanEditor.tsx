@@ -1,46 +1,38 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { PushedHeader } from '@/components/ui/PushedHeader';
 import { Screen } from '@/components/ui/Screen';
 import { bodyStyles, ScrollBody } from '@/components/ui/ScrollBody';
-import { useToast } from '@/contexts/ToastContext';
 import { FORM_TOP, usePlanAnchors } from '@/hooks/usePlanAnchors';
 import { usePlanCautions } from '@/hooks/usePlanCautions';
 import { holdSeconds, usePlanForm } from '@/hooks/usePlanForm';
-import { usePlanLeaveGuard } from '@/hooks/usePlanLeaveGuard';
-import { usePlanSave } from '@/hooks/usePlanSave';
 import { usePlanStart } from '@/hooks/usePlanStart';
 import { cautionLines } from '@/rules/plans/cautions';
 import { holdError, validatePlan } from '@/rules/plans/validate';
-import type { Plan } from '@/types/plan';
 import type { Pose } from '@/types/pose';
 
 import { ItemsSection } from './ItemsSection';
 import { FIELD_ORDER, PlanFieldset } from './PlanFieldset';
 import { PlanTotal } from './PlanTotal';
+import { SaveButton } from './SaveButton';
 
 const CAUTION_NOTICE = 'Some poses carry cautions';
 
 interface PlanEditorProps {
   /** Absent for a new plan. */
-  plan?: Plan;
+  planId?: string;
   firstPose?: Pose;
 }
 
-export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
+export function PlanEditor({ planId, firstPose }: PlanEditorProps): ReactElement {
   const { draft, isChanged, change, items, itemActions } = usePlanForm(
-    usePlanStart(plan, firstPose)
+    usePlanStart(planId, firstPose)
   );
-  const { save, isSaved } = usePlanSave(plan?.id);
-  const leaveQuestion = usePlanLeaveGuard(isChanged && !isSaved);
   const scrollRef = useRef<ScrollView>(null);
   const anchors = usePlanAnchors(scrollRef);
   const cautions = cautionLines(usePlanCautions(draft));
-  const showToast = useToast();
   const [showsErrors, setShowsErrors] = useState(false);
 
   const errors = validatePlan(draft);
@@ -48,34 +40,35 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
   const hasCautions = cautions.length > 0;
   const isCourse = draft.courseId !== undefined;
 
-  const submit = async (): Promise<void> => {
-    Keyboard.dismiss();
+  const check = (): boolean => {
     const firstWrong =
       FIELD_ORDER.find((field) => errors[field]) ?? badHold?.key ?? (errors.items && 'items');
-    if (firstWrong) setShowsErrors(true);
+    if (!firstWrong) return true;
+    setShowsErrors(true);
     // A frame later, when the messages have taken their room.
-    if (firstWrong) requestAnimationFrame(() => anchors.scrollTo(firstWrong));
-    else if (await save(draft)) {
-      showToast(hasCautions ? { text: CAUTION_NOTICE, tone: 'caution' } : { text: 'Plan saved' });
-    }
+    requestAnimationFrame(() => anchors.scrollTo(firstWrong));
+    return false;
   };
 
   return (
     <Screen
-      header={<PushedHeader title={plan ? 'Edit plan' : 'New plan'} parent="/plans" />}
+      header={<PushedHeader title={planId ? 'Edit plan' : 'New plan'} parent="/plans" />}
       footer={
         <>
           {!isCourse && items.length > 0 && <PlanTotal items={draft.items} />}
-          <Button title="Save" onPress={submit} />
+          <SaveButton
+            planId={planId}
+            draft={draft}
+            isChanged={isChanged}
+            check={check}
+            receipt={
+              hasCautions ? { text: CAUTION_NOTICE, tone: 'caution' } : { text: 'Plan saved' }
+            }
+          />
         </>
       }
     >
-      <ScrollBody
-        ref={scrollRef}
-        {...anchors.handlers}
-
-        contentContainerStyle={undefined}
-      >
+      <ScrollBody ref={scrollRef} {...anchors.handlers} contentContainerStyle={undefined}>
         <View ref={anchors.at(FORM_TOP)} collapsable={false} style={bodyStyles.content}>
           <PlanFieldset
             fields={draft}
@@ -106,18 +99,6 @@ export function PlanEditor({ plan, firstPose }: PlanEditorProps): ReactElement {
           )}
         </View>
       </ScrollBody>
-      {leaveQuestion && (
-        <ConfirmDialog
-          destructive
-          icon="create-outline"
-          title="Discard changes?"
-          sentence="Your changes to this plan are not saved."
-          confirmTitle="Discard"
-          cancelTitle="Keep editing"
-          onConfirm={leaveQuestion.leave}
-          onCancel={leaveQuestion.stay}
-        />
-      )}
     </Screen>
   );
 }

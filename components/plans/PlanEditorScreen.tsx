@@ -3,11 +3,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { MissingScreen } from '@/components/ui/MissingScreen';
 import { usePose } from '@/hooks/useCatalogue';
-import { usePlan } from '@/hooks/usePlans';
+import { useHasPlan } from '@/hooks/usePlans';
 
 import { PlanEditor } from './PlanEditor';
 
-export interface PlanEditorScreenProps {
+interface PlanEditorScreenProps {
   /** A plan's id, or `new`. */
   id: string;
   /** The pose that a new plan starts with. */
@@ -15,10 +15,10 @@ export interface PlanEditorScreenProps {
 }
 
 export function PlanEditorScreen({ id, poseId = '' }: PlanEditorScreenProps): ReactElement {
-  const plan = usePlan(id);
+  const isStored = useHasPlan(id);
   const firstPose = usePose(poseId);
 
-  if (!plan && id !== 'new') {
+  if (!isStored && id !== 'new') {
     return (
       <MissingScreen
         title="Plan not found"
@@ -29,7 +29,7 @@ export function PlanEditorScreen({ id, poseId = '' }: PlanEditorScreenProps): Re
   }
   return (
     <GestureHandlerRootView>
-      <PlanEditor key={id} plan={plan} firstPose={firstPose} />
+      <PlanEditor key={id} planId={isStored ? id : undefined} firstPose={firstPose} />
     </GestureHandlerRootView>
   );
 }

@@ -1,5 +1,5 @@
 import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
 import { useInks } from '@/contexts/ThemeContext';
@@ -17,7 +17,11 @@ interface IconProps {
  * Always decorative: the control or text beside it carries the label. The font loads with the
  * others, so this is one text where the library's component is three layers.
  */
-export function Icon({ name, size = 22, color = 'second' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 22,
+  color = 'second',
+}: IconProps): ReactElement {
   return (
     <Text
       aria-hidden
@@ -28,6 +32,6 @@ export function Icon({ name, size = 22, color = 'second' }: IconProps): ReactEle
       {String.fromCodePoint(glyphs[name])}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { fontFamily: fonts.icons } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ColorName } from '@/theme';
@@ -14,7 +14,11 @@ interface IconLineProps {
 }
 
 /** A small detail row: an icon and its text. */
-export function IconLine({ icon, text, color = 'second' }: IconLineProps): ReactElement {
+export const IconLine = memo(function IconLine({
+  icon,
+  text,
+  color = 'second',
+}: IconLineProps): ReactElement {
   return (
     <Row gap="xs" style={styles.shrink}>
       <Icon name={icon} size={16} color={color} />
@@ -23,6 +27,6 @@ export function IconLine({ icon, text, color = 'second' }: IconLineProps): React
       </AppText>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ shrink: { flexShrink: 1 } });

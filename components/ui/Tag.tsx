@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useToneStyles } from '@/contexts/ThemeContext';
@@ -14,7 +14,7 @@ interface TagProps {
 }
 
 /** A pill that states a fact. For one that can be pressed, see Chip. */
-export function Tag({ text, tone = 'accent', mayShrink }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ text, tone = 'accent', mayShrink }: TagProps): ReactElement {
   return (
     <AppText
       variant="tag"
@@ -25,7 +25,7 @@ export function Tag({ text, tone = 'accent', mayShrink }: TagProps): ReactElemen
       {text}
     </AppText>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

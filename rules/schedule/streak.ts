@@ -1,4 +1,4 @@
-import { addDays, daysOfMonth, monthOf, type Month } from '@/rules/days';
+import { addMonths, daysOfMonth, monthOf, type Month } from '@/rules/days';
 import type { Day } from '@/types/plan';
 
 import { sessionsOn, sessionState, type Schedule } from './sessions';
@@ -27,7 +27,7 @@ export function streakOf(data: Schedule, today: Day, maxMonths = Infinity): Stre
     const part = rememberedMonth(data, month, today);
     days += part.days;
     if (part.complete) break;
-    month = monthOf(addDays(`${month}-01`, -1));
+    month = addMonths(month, -1);
   }
   return { days, complete: true };
 }
