@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
@@ -9,16 +9,11 @@ interface LeaveQuestion {
   stay: () => void;
 }
 
-// After a reload the editor has no screen under it.
-function tryToLeave(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/plans');
-}
-
 /** Holds back any way of leaving the screen, and returns the two answers while one is due. */
 export function usePlanLeaveGuard(
   isChanged: boolean,
-  isSaved: () => boolean
+  isSaved: () => boolean,
+  tryToLeave: () => void
 ): LeaveQuestion | null {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);

@@ -1,18 +1,17 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useSavedStories } from '@/hooks/useNewsMarks';
 import { useNow } from '@/hooks/useNow';
 import { space } from '@/theme';
-import { TOPICS, type Topic } from '@/types/news';
+import { type Topic } from '@/types/news';
 
 import { StoryList } from './StoryList';
 import { TopicFeed } from './TopicFeed';
+import { RadioChips } from '@/components/ui/RadioChips';
 
 const NAMES = { yoga: 'Yoga', fitness: 'Fitness', saved: 'Saved' };
 
@@ -22,17 +21,9 @@ export function NewsScreen(): ReactElement {
   const now = useNow();
   return (
     <Screen inTab header={<TabHeader title="News" subtitle="Yoga and fitness, free every day" />}>
-      <Row wrap role="radiogroup" aria-label="Topic" style={styles.chips}>
-        {[...TOPICS, 'saved' as const].map((choice) => (
-          <Chip
-            key={choice}
-            role="radio"
-            text={NAMES[choice]}
-            chosen={choice === shown}
-            onPress={() => setShown(choice)}
-          />
-        ))}
-      </Row>
+      <View style={styles.chips}>
+        <RadioChips label="Topic" names={NAMES} value={shown} onChange={setShown} />
+      </View>
       {shown === 'saved' ? (
         <StoryList
           stories={saved}

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
 import { RefreshButton } from '@/components/ui/RefreshButton';
@@ -22,6 +21,7 @@ import { DatasetNote } from './DatasetNote';
 import { PlacesMap } from './map/PlacesMap';
 import { KIND_NAMES } from './PlaceFacts';
 import { openPlace, PlaceRow } from './PlaceRow';
+import { RadioChips } from '@/components/ui/RadioChips';
 
 interface NearbyPlacesProps {
   location: UserLocation;
@@ -54,15 +54,7 @@ export function NearbyPlaces({ location, position }: NearbyPlacesProps): ReactEl
         onChange={setView}
       />
       <Row wrap>
-        {(['yoga', 'fitness', 'both'] as const).map((choice) => (
-          <Chip
-            key={choice}
-            role="radio"
-            text={KIND_NAMES[choice]}
-            chosen={choice === kind}
-            onPress={() => setKind(choice)}
-          />
-        ))}
+        <RadioChips label="Kind" names={KIND_NAMES} value={kind} onChange={setKind} />
         <RefreshButton refreshing={refreshing} onRefresh={pull} />
       </Row>
       {offline && <Banner tone="neutral" icon="cloud-offline-outline" text="Offline" />}

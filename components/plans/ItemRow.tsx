@@ -18,6 +18,7 @@ import { space, TOUCH_TARGET } from '@/theme';
 
 import { HoldStepper } from './HoldStepper';
 import { ItemConcern } from './ItemConcern';
+import { FieldError } from '@/components/ui/Field';
 
 interface ItemRowProps {
   item: FormItem;
@@ -90,11 +91,7 @@ export const ItemRow = memo(function ItemRow({
           />
         </Row>
       </Row>
-      {error !== undefined && (
-        <AppText role="alert" variant="small" color="errorText" style={styles.error}>
-          {error}
-        </AppText>
-      )}
+      <FieldError text={error} style={styles.error} />
       {pose && shorter !== undefined && (
         <View style={styles.note}>
           <Banner

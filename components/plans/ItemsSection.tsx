@@ -13,6 +13,7 @@ import { DraggableRow } from './DraggableRow';
 import { PlanPoseIds } from './ItemConcern';
 import { ItemPicker } from './ItemPicker';
 import { ItemRow } from './ItemRow';
+import { FieldError } from '@/components/ui/Field';
 
 interface ItemsSectionProps {
   items: FormItem[];
@@ -67,11 +68,7 @@ export const ItemsSection = memo(function ItemsSection({
             Choose poses or mudras in the order you want to practise them.
           </AppText>
         )}
-        {error !== undefined && (
-          <AppText role="alert" variant="small" color="errorText">
-            {error}
-          </AppText>
-        )}
+        <FieldError text={error} />
         {count < MAX_ITEMS ? (
           <Button
             title="Add poses"

@@ -7,6 +7,9 @@ import { useToast, type ToastMessage } from '@/contexts/ToastContext';
 import { usePlanLeaveGuard } from '@/hooks/usePlanLeaveGuard';
 import { usePlanSave } from '@/hooks/usePlanSave';
 import type { PlanDraft } from '@/types/plan';
+import { goBack } from '@/components/ui/PushedHeader';
+
+const leave = (): void => goBack('/plans');
 
 interface SaveButtonProps {
   planId: string | undefined;
@@ -26,7 +29,7 @@ export function SaveButton({
   receipt,
 }: SaveButtonProps): ReactElement {
   const { save, isSaved } = usePlanSave(planId);
-  const leaveQuestion = usePlanLeaveGuard(isChanged, isSaved);
+  const leaveQuestion = usePlanLeaveGuard(isChanged, isSaved, leave);
   const showToast = useToast();
   const submit = async (): Promise<void> => {
     Keyboard.dismiss();

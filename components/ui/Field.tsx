@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type TextStyle, type ViewProps } from 'react-native';
 
 import { themedStyles } from '@/contexts/ThemeContext';
 import { fonts, radius, space } from '@/theme';
@@ -18,12 +18,18 @@ export function Field({ label, error, children, style, ...rest }: FieldProps): R
     <View style={[styles.field, style]} {...rest}>
       <AppText variant="label">{label}</AppText>
       {children}
-      {error !== undefined && (
-        <AppText role="alert" variant="small" color="errorText">
-          {error}
-        </AppText>
-      )}
+      <FieldError text={error} />
     </View>
+  );
+}
+
+export function FieldError({ text, style }: { text?: string; style?: TextStyle }): ReactNode {
+  return (
+    text !== undefined && (
+      <AppText role="alert" variant="small" color="errorText" style={style}>
+        {text}
+      </AppText>
+    )
   );
 }
 

@@ -8,7 +8,7 @@ import { datedSlots, weeklySlots } from './slots';
 import type { Reminder, ReminderPermission, Slot } from './types';
 
 /** iOS keeps 64 pending notifications and drops the rest without a word. */
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 export const KEEP_COMING_TEXT = 'Open the app to keep your reminders coming';
 
 function plansWithReminders(data: UserData): Plan[] {

@@ -5,8 +5,9 @@ import type { Day, Weekday } from '@/types/plan';
 import type { Session } from '@/types/session';
 
 import type { Schedule } from './sessions';
+import { counted } from '@/utils/plural';
 
-export const WEEKS_SHOWN = 6;
+const WEEKS_SHOWN = 6;
 
 export interface PracticeWeek {
   start: Day;
@@ -49,5 +50,5 @@ export function formatWeek({ start }: PracticeWeek): string {
 /** "Week of 4 January, 25 minutes" */
 export function spokenWeekLabel({ start, minutes }: PracticeWeek, isCurrent: boolean): string {
   const name = isCurrent ? 'This week' : `Week of ${format(momentOf(start), 'd MMMM')}`;
-  return `${name}, ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
+  return `${name}, ${counted(minutes, 'minute')}`;
 }

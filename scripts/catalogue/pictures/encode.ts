@@ -3,7 +3,7 @@ import sharp, { type Sharp } from 'sharp';
 import type { Picture } from '@/scripts/illustration/picture';
 
 export const LARGE_SIZE = 720;
-export const THUMB_SIZE = 192;
+const THUMB_SIZE = 192;
 
 const WEBP = { quality: 82, alphaQuality: 80, effort: 5, smartSubsample: true };
 
