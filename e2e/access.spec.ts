@@ -1,5 +1,4 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
+import { expectAxeToPassInBothThemes } from './support/axe';
 import { SCREENS, showScreen, usedPhone } from './support/screens';
 import { expect, test } from './support/test';
 
@@ -38,14 +37,7 @@ function layoutFaults() {
 for (const name of Object.keys(SCREENS)) {
   test(`${name}: passes axe in both themes, and holds at other sizes`, async ({ page }) => {
     await showScreen(page, name);
-    for (const colorScheme of ['light', 'dark'] as const) {
-      await page.emulateMedia({ colorScheme });
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`)
-      );
-      expect.soft(found, colorScheme).toEqual([]);
-    }
+    await expectAxeToPassInBothThemes(page);
     for (const size of [
       { width: 320, height: 568 },
       { width: 1024, height: 1366 },

@@ -30,3 +30,12 @@ test('Acceptance check 3: Caution box', async ({ page }) => {
   await expect(page.getByText('Tadasana', { exact: true })).toBeVisible();
   await expect(box).toHaveCount(0);
 });
+
+test('pressing the Poses tab again returns to the top of the list', async ({ page }) => {
+  await page.goto('/');
+  const first = page.getByTestId('pose-row').first();
+  await page.getByTestId('pose-row').nth(10).scrollIntoViewIfNeeded();
+  await expect(first).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Poses' }).click();
+  await expect(first).toBeInViewport();
+});

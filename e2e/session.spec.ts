@@ -1,3 +1,4 @@
+import { expectAxeToPassInBothThemes } from './support/axe';
 import { expect, test } from './support/test';
 
 const ROUTINE = '/session/routine-first-steps_2027-01-04';
@@ -44,4 +45,12 @@ test('a reload in the middle offers to resume', async ({ page }) => {
   await page.reload();
   await press('Resume');
   await expect(page.getByRole('heading', { name: 'Upward Salute' })).toBeVisible();
+});
+
+test('a hold passes axe in both themes', async ({ page }) => {
+  await page.goto(ROUTINE);
+  await page.getByRole('button', { name: 'Start', exact: true }).click();
+  while (!(await page.getByRole('timer').isVisible())) await page.clock.fastForward(5000);
+  await page.getByRole('button', { name: 'Pause' }).click();
+  await expectAxeToPassInBothThemes(page);
 });

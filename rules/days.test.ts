@@ -5,6 +5,7 @@ import { setTimeZone } from '@/tests/support/timeZone';
 
 import {
   addDays,
+  addMonths,
   clockTimeOf,
   dayOf,
   daysOfMonth,
@@ -61,5 +62,14 @@ test('only real days and times pass', () => {
   expect(['00:00', '23:59', '24:00', '7:00', '07:60'].filter(isClockTime)).toEqual([
     '00:00',
     '23:59',
+  ]);
+});
+
+test('months are added across the end of a year', () => {
+  expect([-13, -1, 0, 12].map((count) => addMonths('2027-01', count))).toEqual([
+    '2025-12',
+    '2026-12',
+    '2027-01',
+    '2028-01',
   ]);
 });

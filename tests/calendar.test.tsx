@@ -1,10 +1,13 @@
 import { screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
 
 import { savePlan } from '@/stores/plans';
 import { press } from '@/tests/support/press';
 import { passTime, renderApp, restartApp } from '@/tests/support/renderApp';
-import { aDraft, MONDAY } from '@/tests/support/schedule';
+import { aDraft, MONDAY, ZONES } from '@/tests/support/schedule';
+import { setTimeZone } from '@/tests/support/timeZone';
+import { daysOfMonth } from '@/rules/days';
 
 const now = new Date(2027, 0, 4, 6);
 const dotOn = (day) => within(screen.getByTestId(`day-${day}`)).getByTestId(/^dot-/).props.testID;
@@ -55,4 +58,21 @@ test('the calendar moves to the new day at midnight', async () => {
   await passTime(18 * 3_600_000 + 1000);
   expect(screen.getByRole('heading', { name: 'Tuesday 5 January' })).toBeOnTheScreen();
   expect(dotOn(MONDAY)).toBe('dot-missed');
+});
+
+test.each(ZONES)('in %s only the month turned to is shown, with the latest dots', async (zone) => {
+  setTimeZone(zone);
+  await openWithPlan();
+  const shownDays = () => screen.getAllByTestId(/^day-/).map(({ props }) => props.testID.slice(4));
+  await press('Next month');
+  expect(shownDays()).toEqual(daysOfMonth('2027-02'));
+  expect(dotOn('2027-02-01')).toBe('dot-pending');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('February 2027');
+  await press('Skip: Morning');
+  await press('Next month');
+  await press('Previous month');
+  expect(dotOn('2027-02-01')).toBe('dot-skipped');
+  await press('Next month');
+  await press('Today');
+  expect(shownDays()).toEqual(daysOfMonth('2027-01'));
 });

@@ -126,3 +126,11 @@ test('a pose that has left the catalogue is passed over with a note', async () =
   expect(screen.getByText(/no longer in the catalogue/)).toBeOnTheScreen();
   expect(await waitUntil(() => !!heading('Cat'))).toBeLessThan(10);
 });
+
+test('Up next passes over a pose that is left out for the user', async () => {
+  await openSession(['mountain', 'cobra', 'cat'], { conditions: ['pregnancy'] });
+  await press('Start');
+  await waitUntil(isHolding);
+  expect(screen.getByText('Cat')).toBeOnTheScreen();
+  expect(screen.queryByText('Cobra')).toBeNull();
+});

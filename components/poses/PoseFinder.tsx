@@ -1,3 +1,4 @@
+import { useScrollToTop } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
@@ -19,6 +20,7 @@ interface PoseFinderProps {
 export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElement {
   const search = usePoseSearch();
   const list = useRef<FlatList<Pose>>(null);
+  useScrollToTop(list);
   const height = usePoseRowHeight();
 
   // Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.

@@ -5,6 +5,8 @@ import { AppText } from '@/components/ui/AppText';
 import { usePoseFinder } from '@/hooks/useCatalogue';
 import type { SessionItem } from '@/rules/session/script';
 import { space } from '@/theme';
+import { useConditions } from '@/hooks/useConditions';
+import { ownCautionLevel } from '@/rules/poses/ownCautions';
 
 interface UpNextProps {
   otherSide: boolean;
@@ -13,7 +15,11 @@ interface UpNextProps {
 
 export function UpNext({ otherSide, later }: UpNextProps): ReactElement {
   const findPose = usePoseFinder();
-  const next = later.map(({ poseId }) => findPose(poseId)).find(Boolean);
+  const conditions = useConditions();
+  // A pose to avoid is left out.
+  const next = later
+    .map(({ poseId }) => findPose(poseId))
+    .find((pose) => pose && ownCautionLevel(pose, conditions) !== 'avoid');
   return (
     <View accessible style={styles.next}>
       <AppText variant="small" color="second">

@@ -26,7 +26,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     return () => clearTimeout(timer);
   }, [navigation]);
   const open = (name: string): void => {
-    // Lists listen for this, to scroll to the top when their tab is pressed again.
+    // The pose list listens for this, to scroll to the top when its tab is pressed again.
     const target = state.routes.find((route) => route.name === name)?.key;
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);

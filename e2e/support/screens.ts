@@ -48,6 +48,7 @@ export const SCREENS: Record<
   place: ['/places', [/^Sample Sunrise Yoga/], 'Directions'],
   news: ['/news', [], 'How to breathe'],
   settings: ['/settings', [], 'Export data'],
+  restore: ['/settings', [/^Restore from a file/], 'Restore this backup?'],
   conditions: ['/conditions', [], 'Plans to review'],
   about: ['/about', [], 'Sample data'],
   'not found': ['/nowhere', [], 'There is no such page'],
@@ -55,6 +56,8 @@ export const SCREENS: Record<
 
 export async function showScreen(page: Page, name: string) {
   const [address, presses, shows] = SCREENS[name];
+  const backup = { name: 'copy', mimeType: '', buffer: Buffer.from(stored.backup) };
+  if (name === 'restore') page.once('filechooser', (chooser) => chooser.setFiles(backup));
   await page.goto(address);
   for (const label of presses)
     await page.getByLabel(label, { exact: true }).filter({ visible: true }).first().click();

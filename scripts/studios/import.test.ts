@@ -49,6 +49,7 @@ test.each([
     'a mark, a title, capitals and empty rows',
     `\ufeffStudios,,,,\r\n${CSV.replace('name,lat', 'NAME,Lat').replaceAll('\n', '\r\n,,,,\r\n\r\n')}`,
   ],
+  ['wide digits and a padded name', CSV.replace('52.5', '５２.５').replace('Yoga', 'Yoga\0')],
   ['a feature a line', `${feature}\n${feature}\n`],
   ['an Overpass way', JSON.stringify({ elements: [{ center: { lat: 52.5, lon: 13.4 }, tags }] })],
 ])('%s gives the same studio', (_, text) => {
@@ -64,6 +65,10 @@ test.each([
       rating: null,
     },
   ]);
+});
+
+test('a typographic minus is a minus', () => {
+  expect(importFile(fileOf(CSV.replace('52.5', '\u221252.5'))).studios[0].lat).toBe(-52.5);
 });
 
 test('a script address is not a website', () => {

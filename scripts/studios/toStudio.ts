@@ -34,7 +34,8 @@ function kindsOf(fields: Fields, fallback: PlaceKind | undefined): PlaceKind[] {
   return fallback ? [fallback] : [];
 }
 
-const numberOf = (text: string | undefined): number => Number(text?.replace(',', '.'));
+const numberOf = (text: string | undefined): number =>
+  Number(text?.normalize('NFKC').replace(',', '.').replace('\u2212', '-'));
 
 function phoneOf(text = ''): string | null {
   const phone = text
@@ -75,7 +76,7 @@ export function toStudio(fields: Fields, fallback: PlaceKind | undefined): Studi
     return 'impossible position';
   const rating = numberOf(fields.rating);
   return {
-    name: fields.name.replace(/\s+/g, ' '),
+    name: fields.name.replace(/[\s\p{Cc}]+/gu, ' ').trim(),
     kinds,
     lat,
     lng,
