@@ -1,4 +1,15 @@
 import type { MudraSource } from '@/scripts/catalogue/source';
+import type { HandPose } from '@/scripts/illustration/hand/anatomy';
+
+/** The thumb stands clear, so that it does not hide the hooked fingers. */
+const HOOKED: HandPose = {
+  thumb: [52, 6, 0, 12, 4],
+  index: [-3, 20, 90, 57],
+  middle: [1, 22, 88, 58],
+  ring: [4, 16, 92, 57],
+  little: [10, 8, 76, 57],
+  cup: 0,
+};
 
 const mudra: MudraSource = {
   id: 'ganesha-mudra',
@@ -8,7 +19,7 @@ const mudra: MudraSource = {
   difficulty: 'beginner',
   bodyAreas: ['hands', 'arms', 'shoulders'],
   imageDescription:
-    'Two level hands, seen as you look down at your own, with their bent fingers hooked together. The left palm faces away from the chest, the right palm faces it, and the forearms point to opposite sides.',
+    'Two level hands, seen from the front, with all four fingers of each hooked into the other. The left palm faces out with its thumb down, and the right palm faces the chest with its thumb up.',
   steps: [
     'Hold your left hand in front of your chest, palm facing out and thumb down, and bend its fingers.',
     'Turn your right palm toward you, and hook its fingers into the left ones.',
@@ -40,34 +51,8 @@ const mudra: MudraSource = {
     },
   ],
   gesture: {
-    right: {
-      pose: {
-        thumb: [26, 30, 0, 24, 22],
-        index: [-4, 28, 92, 55],
-        middle: [2, 29, 88, 57],
-        ring: [4, 20, 96, 54],
-        little: [4, 16, 82, 55],
-        cup: 1,
-      },
-      at: [-10.1, 0.3, 3],
-      fingers: [1, 0.02, -0.03],
-      palm: [-0.03, 0, -1],
-      wrist: { bend: 10 },
-    },
-    left: {
-      pose: {
-        thumb: [26, 30, 0, 24, 22],
-        index: [-4, 28, 92, 55],
-        middle: [2, 30, 88, 57],
-        ring: [5, 21, 96, 58],
-        little: [4, 16, 82, 55],
-        cup: 0,
-      },
-      at: [10.2, 0.7, -4.5],
-      fingers: [-1, -0.02, 0.01],
-      palm: [0.01, -0.01, 1],
-      wrist: { bend: 10 },
-    },
+    right: { pose: HOOKED, at: [-10.6, -0.2, 3.5], fingers: [1, 0, 0], palm: [0, 0, -1] },
+    left: { pose: HOOKED, at: [10.6, 0.2, -3.5], fingers: [-1, 0, 0], palm: [0, 0, 1] },
     contacts: [
       ['right middle end', 'left ring end'],
       ['right ring end', 'left middle end'],
@@ -76,7 +61,7 @@ const mudra: MudraSource = {
       ['right index end', 'left little middle'],
       ['left index end', 'right little middle'],
     ],
-    camera: { turn: 180, tilt: 56 },
+    camera: { turn: 26, tilt: 24 },
   },
 };
 

@@ -24,20 +24,28 @@ export default {
   easier: {
     text: 'Lie back along a bolster with your hips on the mat, so that it lifts your chest. Put a folded blanket under your head.',
     imageDescription:
-      'A person lies with legs straight and their upper back along a bolster, head on a folded blanket and arms resting palms up.',
+      'A person lies with legs together and chest arched over the end of a bolster that runs along the spine, head on a folded blanket and arms out wide, palms up.',
     posture: {
-      camera: { turn: -70, tilt: 28 },
-      pelvis: { up: 'back 40 up', front: 'up' },
-      spine: { bend: -32 },
-      arms: { upper: 'forward 35 out 35 down', lower: 'forward 35 out 5 down', hand: 'relaxed' },
-      legs: { upper: 'forward 5 down 3 out', point: 25 },
+      // Side on and with the legs together, or it reads as a propped Corpse.
+      camera: { turn: -86, tilt: 8 },
+      pelvis: { up: 'back 44 up', front: 'up' },
+      spine: { bend: -56 },
+      head: { bend: 2 },
+      arms: {
+        upper: 'out 35 down 20 forward',
+        lower: 'out 30 forward 10 down',
+        palm: 'up',
+        hand: 'relaxed',
+        reach: -20,
+      },
+      legs: { upper: 'forward 5 down 2 in', kneecap: 'up', point: 50 },
       mat: ['hips', 'heel', 'back of hand'],
       props: [
         {
           prop: 'bolster',
           under: ['upper back'],
           blanketUnder: 'back of head',
-          shift: { cm: 2, toward: 'back' },
+          shift: { cm: 6, toward: 'back' },
         },
       ],
     },
