@@ -10,6 +10,8 @@ import type { Pose } from '@/types/pose';
 import { FinderContext, FinderTop, FIRST_SCREENFUL } from './FinderTop';
 import { usePoseRowHeight } from './PoseSummary';
 
+const NOT_YET: Pose[] = [];
+
 interface PoseFinderProps {
   renderPose: (pose: Pose) => ReactElement;
   /** For the search field. */
@@ -33,8 +35,8 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
     [height, renderPose]
   );
 
-  // The rows below the first screenful follow a keystroke later, and yield to the next one.
-  const settled = useDeferredValue(search.shown);
+  // The rows below the first screenful follow the first frame or a keystroke later, and yield to input.
+  const settled = useDeferredValue(search.shown, NOT_YET);
   const rows = useMemo(
     () => (
       <FlatList
@@ -46,7 +48,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
           length: height,
           offset: height * (FIRST_SCREENFUL + index),
         })}
-        initialNumToRender={0}
+        initialNumToRender={FIRST_SCREENFUL}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={30}
         windowSize={5}

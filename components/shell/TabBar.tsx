@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useEffect, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -20,11 +20,14 @@ const PRELOAD_AFTER_MS = 300;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  // True once the first tab's deferred rows are drawn, which the other tabs would hold up.
+  const hasSettled = useDeferredValue(true, false);
   useEffect(() => {
+    if (!hasSettled) return;
     const preload = (): void => TABS.forEach(({ route }) => navigation.preload(route));
     const timer = setTimeout(preload, PRELOAD_AFTER_MS);
     return () => clearTimeout(timer);
-  }, [navigation]);
+  }, [hasSettled, navigation]);
   const open = (name: string): void => {
     // The pose list listens for this, to scroll to the top when its tab is pressed again.
     const target = state.routes.find((route) => route.name === name)?.key;
