@@ -34,9 +34,6 @@ export const LEG_JOINTS = {
   toes: [0, -5.2, 13],
 } as const satisfies Record<string, Vec3>;
 
-/** The ankle's height above the sole. */
-export const ANKLE_HEIGHT = 7;
-
 export type TrunkBone = 'pelvis' | keyof typeof TRUNK_JOINTS;
 export type LimbBone = keyof typeof ARM_JOINTS | keyof typeof LEG_JOINTS;
 

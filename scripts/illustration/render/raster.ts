@@ -15,7 +15,7 @@ export interface Raster {
   gleam: Float32Array;
 }
 
-export const FAR = -1e4;
+const FAR = -1e4;
 const BACKDROP_SHIFT = -1e3;
 
 function fill(
