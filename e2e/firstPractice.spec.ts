@@ -33,6 +33,8 @@ test('Acceptance check 6: Mark done, from an empty install to a filled dot', asy
   await press('Next');
   await press('Mark done');
   await expect(today.getByTestId('dot-done')).toBeVisible();
+  // The address follows the screen a moment later.
+  await expect(page).toHaveURL('/calendar');
   await page.reload();
   await expect(today.getByTestId('dot-done')).toBeVisible();
 });
