@@ -14,14 +14,16 @@ export interface CalendarView {
   day: Day;
 }
 
+/** Null follows today, also past midnight. */
+export type ChooseDay = (day: Day | null) => void;
+
 interface Calendar {
   grid: CalendarView;
   /** Follows a change of day in a later render, so it never delays the grid. */
   list: CalendarView;
   /** Follows any change after the list has, for what is drawn ahead. Null at first. */
   settled: CalendarView | null;
-  /** Null follows today, also past midnight. */
-  chooseDay: (day: Day | null) => void;
+  chooseDay: ChooseDay;
 }
 
 export function useCalendar(): Calendar {

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { copyOfPlan } from '@/rules/plans/copy';
 import { draftOf, emptyDraft } from '@/rules/plans/draft';
 import { useToday } from '@/stores/today';
+import { useUserData } from '@/stores/userData';
 import type { PlanDraft } from '@/types/plan';
 import type { Pose } from '@/types/pose';
-import { useUserData } from '@/stores/userData';
 
 /** What the editor opens with: the plan, a copy of the one in `?copyOf=`, or a new one. */
 export function usePlanStart(planId: string | undefined, firstPose: Pose | undefined): PlanDraft {

@@ -2,12 +2,12 @@ import { screen, within } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
+import { daysOfMonth } from '@/rules/days';
 import { savePlan } from '@/stores/plans';
 import { press } from '@/tests/support/press';
 import { passTime, renderApp, restartApp } from '@/tests/support/renderApp';
 import { aDraft, MONDAY, ZONES } from '@/tests/support/schedule';
 import { setTimeZone } from '@/tests/support/timeZone';
-import { daysOfMonth } from '@/rules/days';
 
 const now = new Date(2027, 0, 4, 6);
 const dotOn = (day) => within(screen.getByTestId(`day-${day}`)).getByTestId(/^dot-/).props.testID;

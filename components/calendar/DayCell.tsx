@@ -4,13 +4,12 @@ import type { DateData } from 'react-native-calendars';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/contexts/ThemeContext';
+import type { ChooseDay } from '@/hooks/useCalendar';
 import { spokenDayLabel } from '@/rules/schedule/labels';
 import type { Day } from '@/types/plan';
 import type { DayMark } from '@/types/session';
 
 import { DayDot } from './DayDot';
-
-export type ChooseDay = (day: Day | null) => void;
 
 interface Page {
   marks: Record<Day, DayMark>;

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import type { CalendarView } from '@/hooks/useCalendar';
+import type { CalendarView, ChooseDay } from '@/hooks/useCalendar';
 import { addMonths, monthOf } from '@/rules/days';
 import { space } from '@/theme';
 
-import type { ChooseDay } from './DayCell';
 import { Legend } from './Legend';
 import { MonthHeader } from './MonthHeader';
 import { MonthPage } from './MonthPage';

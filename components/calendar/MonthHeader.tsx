@@ -5,14 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
+import type { ChooseDay } from '@/hooks/useCalendar';
 import { useWeekStart } from '@/hooks/useWeekStart';
 import { addMonths, monthOf, type Month } from '@/rules/days';
 import { formatMonth, shortWeekdayName } from '@/rules/schedule/labels';
 import { weekdaysFrom } from '@/rules/schedule/weeks';
 import { space } from '@/theme';
 import type { Day } from '@/types/plan';
-
-import type { ChooseDay } from './DayCell';
 
 interface MonthHeaderProps {
   day: Day;

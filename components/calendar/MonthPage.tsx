@@ -2,13 +2,14 @@ import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 
+import type { ChooseDay } from '@/hooks/useCalendar';
 import { useWeekStart } from '@/hooks/useWeekStart';
 import type { Month } from '@/rules/days';
 import { monthMarks } from '@/rules/schedule/marks';
 import type { Schedule } from '@/rules/schedule/sessions';
 import type { Day } from '@/types/plan';
 
-import { DayCell, PageContext, type ChooseDay } from './DayCell';
+import { DayCell, PageContext } from './DayCell';
 
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 const NoHeader = (): null => null;

@@ -2,16 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { RadioChips } from '@/components/ui/RadioChips';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useSavedStories } from '@/hooks/useNewsMarks';
 import { useNow } from '@/hooks/useNow';
 import { space } from '@/theme';
-import { type Topic } from '@/types/news';
+import type { Topic } from '@/types/news';
 
 import { StoryList } from './StoryList';
 import { TopicFeed } from './TopicFeed';
-import { RadioChips } from '@/components/ui/RadioChips';
 
 const NAMES = { yoga: 'Yoga', fitness: 'Fitness', saved: 'Saved' };
 

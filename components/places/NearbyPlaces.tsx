@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loading } from '@/components/ui/Loading';
+import { RadioChips } from '@/components/ui/RadioChips';
 import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Row } from '@/components/ui/Row';
 import { bodyStyles } from '@/components/ui/ScrollBody';
@@ -21,7 +22,6 @@ import { DatasetNote } from './DatasetNote';
 import { PlacesMap } from './map/PlacesMap';
 import { KIND_NAMES } from './PlaceFacts';
 import { openPlace, PlaceRow } from './PlaceRow';
-import { RadioChips } from '@/components/ui/RadioChips';
 
 interface NearbyPlacesProps {
   location: UserLocation;

@@ -5,6 +5,7 @@ import { PoseImage } from '@/components/poses/PoseImage';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { FieldError } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
 import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Row';
@@ -18,7 +19,6 @@ import { space, TOUCH_TARGET } from '@/theme';
 
 import { HoldStepper } from './HoldStepper';
 import { ItemConcern } from './ItemConcern';
-import { FieldError } from '@/components/ui/Field';
 
 interface ItemRowProps {
   item: FormItem;

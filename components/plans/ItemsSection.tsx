@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
 import { useDragOrder } from '@/hooks/useDragOrder';
 import type { Anchors } from '@/hooks/usePlanAnchors';
@@ -13,7 +14,6 @@ import { DraggableRow } from './DraggableRow';
 import { PlanPoseIds } from './ItemConcern';
 import { ItemPicker } from './ItemPicker';
 import { ItemRow } from './ItemRow';
-import { FieldError } from '@/components/ui/Field';
 
 interface ItemsSectionProps {
   items: FormItem[];

@@ -3,11 +3,11 @@ import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { goBack } from '@/components/ui/PushedHeader';
 import { useToast, type ToastMessage } from '@/contexts/ToastContext';
 import { usePlanLeaveGuard } from '@/hooks/usePlanLeaveGuard';
 import { usePlanSave } from '@/hooks/usePlanSave';
 import type { PlanDraft } from '@/types/plan';
-import { goBack } from '@/components/ui/PushedHeader';
 
 const leave = (): void => goBack('/plans');
 
@@ -20,7 +20,7 @@ interface SaveButtonProps {
   receipt: ToastMessage;
 }
 
-/** Also asks before leaving unsaved. It holds that state, so saving does not redraw the form. */
+/** Also asks before leaving unsaved: the guard renders on navigation, and here spares the form. */
 export function SaveButton({
   planId,
   draft,

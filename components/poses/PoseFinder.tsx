@@ -35,7 +35,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
     [height, renderPose]
   );
 
-  // The rows below the first screenful follow the first frame or a keystroke later, and yield to input.
+  // Rows below the first screenful come in a later render, which yields to input.
   const settled = useDeferredValue(search.shown, NOT_YET);
   const rows = useMemo(
     () => (

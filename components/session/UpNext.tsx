@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { usePoseFinder } from '@/hooks/useCatalogue';
-import type { SessionItem } from '@/rules/session/script';
-import { space } from '@/theme';
 import { useConditions } from '@/hooks/useConditions';
 import { ownCautionLevel } from '@/rules/poses/ownCautions';
+import type { SessionItem } from '@/rules/session/script';
+import { space } from '@/theme';
 
 interface UpNextProps {
   otherSide: boolean;

@@ -3,9 +3,9 @@ import { format } from 'date-fns/format';
 import { addDays, momentOf, monthOf, weekdayOnOrAfter, WEEKDAYS } from '@/rules/days';
 import type { Day, Weekday } from '@/types/plan';
 import type { Session } from '@/types/session';
+import { counted } from '@/utils/plural';
 
 import type { Schedule } from './sessions';
-import { counted } from '@/utils/plural';
 
 const WEEKS_SHOWN = 6;
 
