@@ -21,6 +21,15 @@ test('any pose has an alternative that carries none of the conditions of any use
   );
 });
 
+test.each([
+  ['easy-pose', 'chair-mountain'],
+  ['thunderbolt', 'chair-mountain'],
+  ['bound-angle', 'staff'],
+  ['table-top', 'wall-plank'],
+])('with a sore knee, %s gives way to %s, which is as gentle', (id, offered) => {
+  expect(alternativesTo(findPose(id), ['knee'], CATALOGUE)[0].id).toBe(offered);
+});
+
 test("the box lists each caution once, the user's own first", () => {
   fc.assert(
     fc.property(reader, ([pose, conditions]) => {
