@@ -21,6 +21,8 @@ interface Phrase {
 interface Entry {
   pose: Pose;
   names: Phrase[];
+  /** Every name and word, each after a space, so that one look rules most entries out. */
+  text: string;
   sound: string;
 }
 
@@ -52,8 +54,11 @@ function entryOf(pose: Pose): Entry {
     ...[pose.nameEnglish, pose.nameSanskrit].flatMap((name) => phrasesOf(wordsOf(name), 0)),
     ...pose.aliases.flatMap((alias) => phrasesOf(wordsOf(alias), 1)),
   ];
-  return { pose, names, sound: soundOf(wordsOf(pose.nameSanskrit)) };
+  const text = names.map(({ words, joined }) => ` ${joined} ${words.join(' ')}`).join('');
+  return { pose, names, text, sound: soundOf(wordsOf(pose.nameSanskrit)) };
 }
+
+const mayBeInsideWord = (query: Phrase): boolean => query.joined.length >= SHORTEST_INSIDE_WORD;
 
 function rankName(name: Phrase, query: Phrase): number {
   if (name.joined === query.joined) return RANK.whole;
@@ -61,16 +66,17 @@ function rankName(name: Phrase, query: Phrase): number {
   if (query.words.every((typed) => name.words.some((word) => word.startsWith(typed)))) {
     return RANK.wordStarts;
   }
-  const longEnough = query.joined.length >= SHORTEST_INSIDE_WORD;
-  return longEnough && name.words.some((word) => word.includes(query.joined))
+  return mayBeInsideWord(query) && name.words.some((word) => word.includes(query.joined))
     ? RANK.insideWord
     : RANK.none;
 }
 
 function rankEntry(entry: Entry, queries: Phrase[], sound: string): number {
   let best = sound.length >= SHORTEST_GUESS && entry.sound.includes(sound) ? RANK.sound : RANK.none;
-  for (const name of entry.names) {
-    for (const query of queries) {
+  for (const query of queries) {
+    if (!entry.text.includes(mayBeInsideWord(query) ? query.words[0] : ` ${query.words[0]}`))
+      continue;
+    for (const name of entry.names) {
       best = Math.min(best, rankName(name, query) + name.penalty + query.penalty);
     }
   }
