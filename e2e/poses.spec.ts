@@ -39,3 +39,28 @@ test('pressing the Poses tab again returns to the top of the list', async ({ pag
   await page.getByRole('tab', { name: 'Poses' }).click();
   await expect(first).toBeInViewport();
 });
+
+test("a row never shows another pose's picture while it is refilled", async ({ page }) => {
+  await page.goto('/');
+  const first = page.getByTestId('pose-row').first();
+  const states = await first.evaluateHandle((row) => {
+    const seen = [];
+    new MutationObserver(() => {
+      const picture = row.querySelector('img');
+      if (!picture) return;
+      const { x, y, width, height } = picture.getBoundingClientRect();
+      const isSeen = document.elementFromPoint(x + width / 2, y + height / 2) === picture;
+      seen.push({ name: row.querySelector('[dir]').textContent, file: isSeen && picture.src });
+    }).observe(row, { subtree: true, childList: true, attributes: true, characterData: true });
+    return seen;
+  });
+  for (const id of ['cobra', 'tree', 'bridge']) {
+    await page.getByTestId('pose-search').fill(id);
+    await expect(first.locator('img')).toHaveAttribute('src', new RegExp(`/${id}\\.`));
+  }
+  const pictured = (await states.jsonValue()).filter(({ file }) => file);
+  expect(new Set(pictured.map(({ name }) => name)).size).toBeGreaterThanOrEqual(3);
+  for (const { name, file } of pictured) {
+    expect(file).toContain(`/${catalogue.find((pose) => pose.nameEnglish === name).id}.`);
+  }
+});

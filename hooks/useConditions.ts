@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
 
-import { alternativesTo } from '@/rules/poses/ownCautions';
+import { alternativesTo, ownCautionLevel } from '@/rules/poses/ownCautions';
 import { CATALOGUE } from '@/services/catalogue';
 import { toggleCondition } from '@/stores/settings';
 import { useUserData } from '@/stores/userData';
-import type { Condition, Pose } from '@/types/pose';
+import type { Caution, Condition, Pose } from '@/types/pose';
 
 import { useAttempt } from './useAttempt';
 
 export const useConditions = (): Condition[] => useUserData(({ data }) => data.settings.conditions);
+
+export const useOwnCautionLevel = (pose: Pose): Caution['level'] | undefined =>
+  ownCautionLevel(pose, useConditions());
 
 export function useConditionToggle(): (condition: Condition) => void {
   const attempt = useAttempt();

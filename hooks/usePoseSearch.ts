@@ -8,6 +8,9 @@ import type { PoseKind } from '@/types/pose';
 
 const search = createPoseSearch(CATALOGUE);
 
+// After one or two letters nearly everything matches, and a pointer would only be noise.
+const SHORTEST_POINTED_QUERY = 3;
+
 export interface PoseSearch extends SortedMatches {
   query: string;
   setQuery: (query: string) => void;
@@ -16,10 +19,12 @@ export interface PoseSearch extends SortedMatches {
   filter: PoseFilter;
   setFilter: (filter: PoseFilter) => void;
   nearMiss: boolean;
+  /** Whether to point to the matches that are not shown. */
+  worthPointing: boolean;
 }
 
 /** A near miss needs both indexes, so this builds them before the first key. */
-export const prepareSearch = (): void => void setTimeout(() => search('shavasaan pse'));
+export const prepareSearch = (): void => void search('shavasaan pse');
 
 export function usePoseSearch(): PoseSearch {
   const [query, setQuery] = useState('');
@@ -41,5 +46,7 @@ export function usePoseSearch(): PoseSearch {
     [poses, kind, filter, favourites, hiddenFor]
   );
 
-  return { query, setQuery, kind, setKind, filter, setFilter, nearMiss, ...matches };
+  const worthPointing =
+    query.trim().length >= (matches.shown.length === 0 ? 1 : SHORTEST_POINTED_QUERY);
+  return { query, setQuery, kind, setKind, filter, setFilter, nearMiss, worthPointing, ...matches };
 }

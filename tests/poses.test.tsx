@@ -1,31 +1,28 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
+import { screen, within } from '@testing-library/react-native';
 
-import { FIRST_SCREENFUL } from '@/components/poses/FinderTop';
-import { PoseSummary } from '@/components/poses/PoseSummary';
+import { TYPING_PAUSE_MS } from '@/hooks/useHeldWhileTyping';
 import { CONDITION_NAMES } from '@/rules/conditions';
 import { CATALOGUE, findPose } from '@/services/catalogue';
 import { fakeStorage } from '@/tests/fakes/asyncStorage';
+import { rowsBelow, rowsOnScreen, typeQuery } from '@/tests/support/poseList';
 import { press } from '@/tests/support/press';
-import { renderApp, restartApp } from '@/tests/support/renderApp';
+import { passTime, renderApp, restartApp } from '@/tests/support/renderApp';
 
-/** The rows on screen, then those that the list holds below them. */
-const listed = () => [
-  ...screen
-    .UNSAFE_queryAllByType(PoseSummary)
-    .slice(0, FIRST_SCREENFUL)
-    .map(({ props }) => props.pose),
-  ...screen.UNSAFE_getByType(FlatList).props.data,
-];
-const search = (text) => fireEvent.changeText(screen.getByTestId('pose-search'), text);
+const listed = () => [...rowsOnScreen(), ...rowsBelow()];
+
+async function search(text) {
+  typeQuery(text);
+  await passTime(TYPING_PAUSE_MS);
+}
 
 test('Acceptance check 2: Pose search', async () => {
   await renderApp('/');
-  search('bhuj');
+  await search('bhuj');
   expect(listed()[0].nameSanskrit).toBe('Bhujangasana');
   for (const pose of listed()) expect([pose.nameSanskrit, ...pose.aliases].join()).toMatch(/bhuj/i);
 
   await press('Erase search text');
+  await passTime(TYPING_PAUSE_MS);
   expect(listed()).toEqual(CATALOGUE.filter((pose) => pose.kind === 'pose'));
 });
 
@@ -45,7 +42,7 @@ test('Acceptance check 3: Caution box', async () => {
 
 test('nonsense says "No poses match", and its button restores the list', async () => {
   await renderApp('/');
-  search('qqzzx');
+  await search('qqzzx');
   expect(screen.getByText('No poses match')).toBeOnTheScreen();
   await press('Clear search');
   expect(screen.getAllByTestId('pose-row').length).toBeGreaterThan(4);
@@ -78,7 +75,7 @@ test.each(['/pose/nothing', '/session/nothing', '/no/such/page'])(
 
 test('matches in the other segment or behind a filter are pointed to', async () => {
   await renderApp('/');
-  search('jnana');
+  await search('jnana');
   await press('Show mudras');
   expect(listed()[0].id).toBe('jnana-mudra');
 
@@ -86,6 +83,17 @@ test('matches in the other segment or behind a filter are pointed to', async () 
   expect(screen.getByText(/hidden by filters/)).toBeOnTheScreen();
   await press('Clear filters');
   expect(listed()[0].id).toBe('jnana-mudra');
+});
+
+test('lesser matches in the other segment are counted on it, with no banner', async () => {
+  await renderApp('/');
+  await search('lotus');
+  expect(screen.queryByText(/among mudras/)).toBeNull();
+  await press('Mudras (1)', 'radio');
+  expect(listed().map((pose) => pose.id)).toEqual(['padma-mudra']);
+
+  await press('Erase search text');
+  expect(screen.getByRole('radio', { name: 'Poses' })).toBeOnTheScreen();
 });
 
 test('position and body area narrow the list together', async () => {
@@ -112,7 +120,7 @@ test('My conditions, set from the caution box, offer another pose and mark and h
   expect(screen.queryByText(/^For you/)).toBeNull();
 
   await restartApp('/');
-  search('cobra');
+  await search('cobra');
   expect(within(screen.getAllByTestId('pose-row')[0]).getByText('Avoid')).toBeOnTheScreen();
   await press('Filters');
   await press('Hide poses to avoid', 'checkbox');

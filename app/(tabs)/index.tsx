@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { PoseFinder } from '@/components/poses/PoseFinder';
 import { PoseRow } from '@/components/poses/PoseRow';
@@ -6,7 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import type { Pose } from '@/types/pose';
 
-const renderPose = (pose: Pose): ReactElement => <PoseRow pose={pose} />;
+const renderPose = (pose: Pose, slot: ViewStyle): ReactElement => (
+  <PoseRow pose={pose} style={slot} />
+);
 
 export default function PosesRoute(): ReactElement {
   return (

@@ -52,12 +52,13 @@ export function ItemPicker({ room, onAdd, onClose }: ItemPickerProps): ReactElem
       }
     >
       <PoseFinder
-        renderPose={(pose) => (
+        renderPose={(pose, slot) => (
           <PoseChoice
             pose={pose}
             position={picked.indexOf(pose) + 1}
             disabled={isFull && !picked.includes(pose)}
             onToggle={toggle}
+            style={slot}
           />
         )}
       />

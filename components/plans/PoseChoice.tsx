@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { PoseSummary, useSpokenSummary } from '@/components/poses/PoseSummary';
 import { AppText } from '@/components/ui/AppText';
@@ -15,9 +15,16 @@ interface PoseChoiceProps {
   position: number;
   disabled: boolean;
   onToggle: (pose: Pose) => void;
+  style: ViewStyle;
 }
 
-export function PoseChoice({ pose, position, disabled, onToggle }: PoseChoiceProps): ReactElement {
+export function PoseChoice({
+  pose,
+  position,
+  disabled,
+  onToggle,
+  style,
+}: PoseChoiceProps): ReactElement {
   const styles = useStyles();
   const chosen = position > 0;
   return (
@@ -26,7 +33,7 @@ export function PoseChoice({ pose, position, disabled, onToggle }: PoseChoicePro
       label={useSpokenSummary(pose)}
       aria-checked={chosen}
       disabled={disabled}
-      style={styles.fill}
+      style={style}
       onPress={() => onToggle(pose)}
     >
       <Card outline={chosen ? 'accent' : 'line'} style={styles.card}>
@@ -51,7 +58,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 0,
     paddingHorizontal: space.sm,
   },
-  fill: { flex: 1 },
   mark: {
     minWidth: 28,
     minHeight: 28,

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipChoice } from '@/components/ui/ChipChoice';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import type { PoseSearch } from '@/hooks/usePoseSearch';
 import { useSetting } from '@/hooks/useSetting';
 import { DIFFICULTY_NAMES } from '@/rules/poses/labels';
@@ -12,11 +11,9 @@ import { DIFFICULTIES } from '@/types/pose';
 
 import { FilterDialog } from './FilterDialog';
 
-type FilterBarProps = Pick<PoseSearch, 'kind' | 'setKind' | 'filter' | 'setFilter'>;
+type FilterBarProps = Pick<PoseSearch, 'filter' | 'setFilter'>;
 
 export const FilterBar = memo(function FilterBar({
-  kind,
-  setKind,
   filter,
   setFilter,
 }: FilterBarProps): ReactElement {
@@ -25,12 +22,6 @@ export const FilterBar = memo(function FilterBar({
   const inDialog = [filter.family, filter.bodyArea, hidesAvoided].filter(Boolean).length;
   return (
     <>
-      <SegmentedControl
-        label="Show"
-        segments={{ pose: 'Poses', mudra: 'Mudras' }}
-        value={kind}
-        onChange={setKind}
-      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

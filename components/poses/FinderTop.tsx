@@ -8,13 +8,14 @@ import { NO_FILTER } from '@/rules/poses/filter';
 import type { Pose } from '@/types/pose';
 
 import { FilterBar } from './FilterBar';
+import { KindSwitch } from './KindSwitch';
 import { SearchHints } from './SearchHints';
-
-export const FIRST_SCREENFUL = 6;
 
 interface Finder {
   search: PoseSearch;
   renderRow: (pose: Pose, place: number) => ReactElement;
+  /** How many rows fit on the screen. */
+  screenful: number;
   /** Keeps the rows below out of view until they have followed the search. */
   minHeight: number;
 }
@@ -26,15 +27,20 @@ export const FinderContext = createContext<Finder | null>(null);
 export function FinderTop(): ReactElement | null {
   const finder = useContext(FinderContext);
   if (!finder) return null;
-  const { search, renderRow, minHeight } = finder;
+  const { search, renderRow, screenful, minHeight } = finder;
   const { query, setQuery, kind, setKind, filter, setFilter, shown } = search;
   const searching = query.trim() !== '';
   return (
     <>
-      <FilterBar kind={kind} setKind={setKind} filter={filter} setFilter={setFilter} />
-      {searching && <SearchHints search={search} />}
+      <KindSwitch
+        kind={kind}
+        setKind={setKind}
+        inOtherKind={search.worthPointing ? search.inOtherKind : 0}
+      />
+      <FilterBar filter={filter} setFilter={setFilter} />
+      <SearchHints search={search} />
       <View style={{ minHeight }}>
-        {shown.slice(0, FIRST_SCREENFUL).map(renderRow)}
+        {shown.slice(0, screenful).map(renderRow)}
         {shown.length === 0 && (
           <EmptyState
             icon="search-outline"

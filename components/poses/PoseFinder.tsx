@@ -1,19 +1,34 @@
 import { useScrollToTop } from 'expo-router';
-import { useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { Fragment, useCallback, useDeferredValue, useMemo, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchBar } from '@/components/ui/SearchBar';
+import { useHeldWhileTyping } from '@/hooks/useHeldWhileTyping';
 import { prepareSearch, usePoseSearch } from '@/hooks/usePoseSearch';
 import { space } from '@/theme';
 import type { Pose } from '@/types/pose';
 
-import { FinderContext, FinderTop, FIRST_SCREENFUL } from './FinderTop';
+import { FinderContext, FinderTop } from './FinderTop';
 import { usePoseRowHeight } from './PoseSummary';
 
 const NOT_YET: Pose[] = [];
+/** The title, the search field, the filters and the bottom bar take at least this height. */
+const AROUND_THE_ROWS = 240;
+
+function prepareForTyping(): void {
+  setTimeout(() => {
+    prepareSearch();
+    // A module runs at its first use, which for these would be in the middle of a word.
+    void [Banner, Button, EmptyState];
+  });
+}
 
 interface PoseFinderProps {
-  renderPose: (pose: Pose) => ReactElement;
+  /** `slot` gives the row its height and the gap above it. */
+  renderPose: (pose: Pose, slot: ViewStyle) => ReactElement;
   /** For the search field. */
   testID?: string;
 }
@@ -24,31 +39,35 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
   const list = useRef<FlatList<Pose>>(null);
   useScrollToTop(list);
   const height = usePoseRowHeight();
+  const screenful = Math.max(
+    1,
+    Math.ceil((useWindowDimensions().height - AROUND_THE_ROWS) / height)
+  );
+  const { slot } = useMemo(
+    () => StyleSheet.create({ slot: { height: height - space.sm, marginTop: space.sm } }),
+    [height]
+  );
 
   // Keyed by place, so that a keystroke refills the rows on screen instead of building new ones.
   const renderRow = useCallback(
-    (pose: Pose, place: number) => (
-      <View key={place} style={[styles.row, { height }]}>
-        {renderPose(pose)}
-      </View>
-    ),
-    [height, renderPose]
+    (pose: Pose, place: number) => <Fragment key={place}>{renderPose(pose, slot)}</Fragment>,
+    [slot, renderPose]
   );
 
-  // Rows below the first screenful come in a later render, which yields to input.
-  const settled = useDeferredValue(search.shown, NOT_YET);
+  // Rows below the first screenful follow once the typing pauses, in a render that yields to input.
+  const settled = useDeferredValue(useHeldWhileTyping(search.shown, search.query), NOT_YET);
   const rows = useMemo(
     () => (
       <FlatList
         ref={list}
-        data={settled.slice(FIRST_SCREENFUL)}
+        data={settled.slice(screenful)}
         keyExtractor={(_, index) => String(index)}
         getItemLayout={(_, index) => ({
           index,
           length: height,
-          offset: height * (FIRST_SCREENFUL + index),
+          offset: height * (screenful + index),
         })}
-        initialNumToRender={FIRST_SCREENFUL}
+        initialNumToRender={screenful}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={30}
         windowSize={5}
@@ -58,9 +77,9 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
         ListHeaderComponent={FinderTop}
       />
     ),
-    [settled, height, renderRow]
+    [settled, height, screenful, renderRow]
   );
-  const minHeight = settled === search.shown ? 0 : FIRST_SCREENFUL * height;
+  const minHeight = settled === search.shown ? 0 : screenful * height;
 
   // Scrolling before the rows change spares the browser a second layout.
   const type = (text: string): void => {
@@ -69,7 +88,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
   };
 
   return (
-    <FinderContext value={{ search, renderRow, minHeight }}>
+    <FinderContext value={{ search, renderRow, screenful, minHeight }}>
       <View style={styles.search}>
         <SearchBar
           testID={testID}
@@ -77,7 +96,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
           placeholder="English or Sanskrit name"
           value={search.query}
           onChange={type}
-          onFocus={prepareSearch}
+          onFocus={prepareForTyping}
         />
       </View>
       {rows}
@@ -87,6 +106,5 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  row: { paddingTop: space.sm },
   list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 });

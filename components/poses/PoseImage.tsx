@@ -9,6 +9,8 @@ import type { Pose } from '@/types/pose';
 
 export type Pictured = Pick<Pose, 'imageAsset' | 'imageDescription'>;
 
+export const THUMB = { width: 76, height: 76, borderRadius: radius.md };
+
 interface PoseImageProps {
   pose: Pictured;
   size: PictureSize;
@@ -36,7 +38,7 @@ export function PoseImage({ pose, size, mirrored, style }: PoseImageProps): Reac
 
 const useStyles = themedStyles((colors) => ({
   tile: { backgroundColor: colors.tile, overflow: 'hidden' },
-  thumb: { width: 76, height: 76, borderRadius: radius.md },
+  thumb: THUMB,
   large: { width: '100%', height: 320, borderRadius: radius.lg },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,10 +11,15 @@ import type { Pose } from '@/types/pose';
 
 import { PoseSummary, useSpokenSummary } from './PoseSummary';
 
-export const PoseRow = memo(function PoseRow({ pose }: { pose: Pose }): ReactElement {
+interface PoseRowProps {
+  pose: Pose;
+  style: ViewStyle;
+}
+
+export const PoseRow = memo(function PoseRow({ pose, style }: PoseRowProps): ReactElement {
   const { isFavourite, toggle } = useFavourite(pose.id);
   return (
-    <Card testID="pose-row" style={styles.card}>
+    <Card testID="pose-row" style={[styles.card, style]}>
       <Tappable
         label={useSpokenSummary(pose)}
         onPress={() => router.navigate(`/pose/${pose.id}`)}
@@ -35,7 +40,7 @@ export const PoseRow = memo(function PoseRow({ pose }: { pose: Pose }): ReactEle
 });
 
 const styles = StyleSheet.create({
-  card: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: 0 },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
   open: {
     flex: 1,
     flexDirection: 'row',

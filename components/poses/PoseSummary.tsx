@@ -1,18 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Row';
 import { Tag } from '@/components/ui/Tag';
 import { useTextScale } from '@/components/ui/textScale';
-import { useConditions } from '@/hooks/useConditions';
+import { useOwnCautionLevel } from '@/hooks/useConditions';
 import { DIFFICULTY_NAMES, OWN_CAUTION_NAMES } from '@/rules/poses/labels';
-import { ownCautionLevel } from '@/rules/poses/ownCautions';
 import { space } from '@/theme';
-import type { Pose } from '@/types/pose';
+import type { Caution, Pose } from '@/types/pose';
 
-import { OwnCautionTag } from './OwnCautionTag';
-import { PoseImage } from './PoseImage';
+import { CautionLevelTag } from './OwnCautionTag';
+import { RowPicture } from './RowPicture';
 
 const ONE_LINE_NAME = 14;
 /** Above this text scale the tags take two lines. */
@@ -24,11 +23,25 @@ export function usePoseRowHeight(): number {
   return Math.round(scale * (scale > TAGS_WRAP_ABOVE ? 122 : 104));
 }
 
+interface TagsProps {
+  difficulty: Pose['difficulty'];
+  cautionLevel?: Caution['level'];
+}
+
+const Tags = memo(function Tags({ difficulty, cautionLevel }: TagsProps): ReactElement {
+  return (
+    <Row gap="xs" wrap={useTextScale() > TAGS_WRAP_ABOVE} style={styles.tags}>
+      <Tag mayShrink text={DIFFICULTY_NAMES[difficulty]} />
+      {cautionLevel && <CautionLevelTag level={cautionLevel} />}
+    </Row>
+  );
+});
+
 /** Fills a row that centres its children. */
 export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
   return (
     <>
-      <PoseImage pose={pose} size="thumb" />
+      <RowPicture pose={pose} />
       <View style={styles.words}>
         <AppText
           variant="subheading"
@@ -40,10 +53,7 @@ export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
         <AppText numberOfLines={1} variant="caption" color="second">
           {pose.nameSanskrit}
         </AppText>
-        <Row gap="xs" wrap={useTextScale() > TAGS_WRAP_ABOVE} style={styles.tags}>
-          <Tag mayShrink text={DIFFICULTY_NAMES[pose.difficulty]} />
-          <OwnCautionTag pose={pose} />
-        </Row>
+        <Tags difficulty={pose.difficulty} cautionLevel={useOwnCautionLevel(pose)} />
       </View>
     </>
   );
@@ -51,7 +61,7 @@ export function PoseSummary({ pose }: { pose: Pose }): ReactElement {
 
 /** What a screen reader says for a summary. */
 export function useSpokenSummary(pose: Pose): string {
-  const level = ownCautionLevel(pose, useConditions());
+  const level = useOwnCautionLevel(pose);
   const warning = level ? `, ${OWN_CAUTION_NAMES[level].toLowerCase()} with your conditions` : '';
   return `${pose.nameEnglish}, ${pose.nameSanskrit}, ${pose.difficulty}${warning}`;
 }

@@ -11,12 +11,9 @@ import { counted } from '@/utils/plural';
 
 const matches = (count: number): string => counted(count, 'match', 'matches');
 
-// After one or two letters nearly everything matches, and a pointer would only be noise.
-const SHORTEST_POINTED_QUERY = 3;
-
 /** Points to the matches that the list does not show. */
-export function SearchHints({ search }: { search: PoseSearch }): ReactElement {
-  const { query, shown, kind, nearMiss, hiddenByFilter, hiddenToAvoid, inOtherKind } = search;
+export function SearchHints({ search }: { search: PoseSearch }): ReactElement | null {
+  const { shown, kind, nearMiss, hiddenByFilter, hiddenToAvoid, inOtherKind } = search;
   const [, setHidesAvoided] = useSetting('hidePosesToAvoid');
   const other = kind === 'pose' ? 'mudra' : 'pose';
   const hints = [
@@ -31,20 +28,21 @@ export function SearchHints({ search }: { search: PoseSearch }): ReactElement {
       action: { label: 'Stop hiding', onPress: () => setHidesAvoided(false) },
     },
     {
-      count: inOtherKind,
+      // Lesser matches are only counted on their segment, so that the list does not jump mid-word.
+      count: search.isBestInOtherKind ? inOtherKind : 0,
       reason: `among ${other}s`,
       action: { label: `Show ${other}s`, onPress: () => search.setKind(other) },
     },
   ];
-  const worthPointing = shown.length === 0 || query.trim().length >= SHORTEST_POINTED_QUERY;
+  const pointers = hints.filter(({ count }) => count > 0 && search.worthPointing);
+  const isGuess = nearMiss && shown.length > 0;
+  if (pointers.length === 0 && !isGuess) return null;
   return (
     <View style={styles.hints}>
-      {hints
-        .filter(({ count }) => count > 0 && worthPointing)
-        .map(({ count, reason, action }) => (
-          <Banner key={reason} text={`${matches(count)} ${reason}`} action={action} />
-        ))}
-      {nearMiss && shown.length > 0 && (
+      {pointers.map(({ count, reason, action }) => (
+        <Banner key={reason} text={`${matches(count)} ${reason}`} action={action} />
+      ))}
+      {isGuess && (
         <AppText variant="label" color="second">
           Did you mean…
         </AppText>

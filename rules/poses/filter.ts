@@ -27,6 +27,7 @@ export interface SortedMatches {
   hiddenByFilter: number;
   hiddenToAvoid: number;
   inOtherKind: number;
+  isBestInOtherKind: boolean;
 }
 
 function passes(pose: Pose, filter: PoseFilter, favouriteIds: readonly string[]): boolean {
@@ -56,5 +57,6 @@ export function sortMatches(
     hiddenByFilter: allowed.length - shown.length,
     hiddenToAvoid: ofKind.length - allowed.length,
     inOtherKind: matches.length - ofKind.length,
+    isBestInOtherKind: matches[0] !== ofKind[0],
   };
 }
