@@ -1,12 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
-/** Turns true after the frame in which `isWanted` first does, in a render that yields to input. */
+/**
+ * Turns true for good after a frame in which `isWanted` is, in a render that yields to input.
+ * That render is given up if it stops being wanted.
+ */
 export function useUnhurried(isWanted: boolean): boolean {
   const [isDue, setDue] = useState(false);
   useEffect(() => {
-    if (isWanted) startTransition(() => setDue(true));
-  }, [isWanted]);
+    if (!isDue) startTransition(() => setDue(isWanted));
+  }, [isDue, isWanted]);
   return isDue;
 }
 

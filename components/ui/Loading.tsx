@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -9,7 +10,8 @@ import { AppText } from './AppText';
 export function Loading({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.box}>
-      <ActivityIndicator aria-label={text} color={useColors().accent} />
+      {/* In a tab that is drawn ahead it would spin unseen for as long as the app is open. */}
+      <ActivityIndicator animating={useIsFocused()} aria-label={text} color={useColors().accent} />
       <AppText color="second">{text}</AppText>
     </View>
   );

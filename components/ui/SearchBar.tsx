@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { TextInput } from 'react-native';
 
 import { themedStyles, useColors } from '@/contexts/ThemeContext';
+import { useIsTyping } from '@/contexts/typing';
 import { fonts, radius, space, TOUCH_TARGET } from '@/theme';
 
 import { Icon } from './Icon';
@@ -29,6 +30,11 @@ export function SearchBar({
 }: SearchBarProps): ReactElement {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  useEffect(() => {
+    if (!focused) return;
+    useIsTyping.setState(true);
+    return () => useIsTyping.setState(false);
+  }, [focused]);
   return (
     <Row style={[styles.bar, focused && styles.focused]}>
       <Icon name="search" size={20} color="hint" />
