@@ -24,7 +24,7 @@ export interface PoseSearch extends SortedMatches {
 }
 
 /** A near miss needs both indexes, so this builds them before the first key. */
-export const prepareSearch = (): void => void search('shavasaan pse');
+export const prepareSearch = (): void => ['shavasaan pse', 'a', 's'].forEach(search);
 
 export function usePoseSearch(): PoseSearch {
   const [query, setQuery] = useState('');

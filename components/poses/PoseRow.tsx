@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -11,13 +11,26 @@ import type { Pose } from '@/types/pose';
 
 import { PoseSummary, useSpokenSummary } from './PoseSummary';
 
+const Star = memo(function Star({ pose }: { pose: Pose }): ReactElement {
+  const { isFavourite, toggle } = useFavourite(pose.id);
+  return (
+    <IconButton
+      role="checkbox"
+      label={`Favourite ${pose.nameEnglish}`}
+      aria-checked={isFavourite}
+      icon={isFavourite ? 'star' : 'star-outline'}
+      color={isFavourite ? 'star' : 'hint'}
+      onPress={toggle}
+    />
+  );
+});
+
 interface PoseRowProps {
   pose: Pose;
   style: ViewStyle;
 }
 
 export const PoseRow = memo(function PoseRow({ pose, style }: PoseRowProps): ReactElement {
-  const { isFavourite, toggle } = useFavourite(pose.id);
   return (
     <Card testID="pose-row" style={[styles.card, style]}>
       <Tappable
@@ -27,14 +40,8 @@ export const PoseRow = memo(function PoseRow({ pose, style }: PoseRowProps): Rea
       >
         <PoseSummary pose={pose} />
       </Tappable>
-      <IconButton
-        role="checkbox"
-        label={`Favourite ${pose.nameEnglish}`}
-        aria-checked={isFavourite}
-        icon={isFavourite ? 'star' : 'star-outline'}
-        color={isFavourite ? 'star' : 'hint'}
-        onPress={toggle}
-      />
+      {/* Like the picture, it follows the words when the row is refilled. */}
+      <Star pose={useDeferredValue(pose)} />
     </Card>
   );
 });
