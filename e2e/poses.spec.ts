@@ -64,3 +64,28 @@ test("a row never shows another pose's picture while it is refilled", async ({ p
     expect(file).toContain(`/${catalogue.find((pose) => pose.nameEnglish === name).id}.`);
   }
 });
+
+test('the list has its full height from its first frame', async ({ page }) => {
+  await page.addInitScript(() => {
+    new MutationObserver((_, observer) => {
+      let list = document.querySelector('[data-testid="pose-row"]');
+      if (!list) return;
+      while (getComputedStyle(list).overflowY !== 'auto') list = list.parentElement;
+      globalThis.firstHeight = list.scrollHeight;
+      observer.disconnect();
+    }).observe(document, { subtree: true, childList: true });
+  });
+  await page.goto('/');
+  const { height } = await page.getByTestId('pose-row').first().boundingBox();
+  const poses = catalogue.filter((pose) => pose.kind === 'pose');
+  expect(await page.evaluate('firstHeight')).toBeGreaterThan(poses.length * height);
+});
+
+test('typing in a scrolled list brings the best match into view', async ({ page }) => {
+  await page.goto('/');
+  const rows = page.getByTestId('pose-row');
+  await rows.nth(10).scrollIntoViewIfNeeded();
+  await expect(rows.first()).not.toBeInViewport();
+  await page.getByTestId('pose-search').fill('s');
+  await expect(rows.first()).toBeInViewport();
+});

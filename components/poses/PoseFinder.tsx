@@ -14,7 +14,6 @@ import type { Pose } from '@/types/pose';
 import { FinderContext, FinderTop } from './FinderTop';
 import { usePoseRowHeight } from './PoseSummary';
 
-const NOT_YET: Pose[] = [];
 /** The title, the search field, the filters and the bottom bar take at least this height. */
 const AROUND_THE_ROWS = 240;
 
@@ -37,6 +36,7 @@ interface PoseFinderProps {
 export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElement {
   const search = usePoseSearch();
   const list = useRef<FlatList<Pose>>(null);
+  const isScrolled = useRef(false);
   useScrollToTop(list);
   const height = usePoseRowHeight();
   const screenful = Math.max(
@@ -55,7 +55,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
   );
 
   // Rows below the first screenful follow once the typing pauses, in a render that yields to input.
-  const settled = useDeferredValue(useHeldWhileTyping(search.shown, search.query), NOT_YET);
+  const settled = useDeferredValue(useHeldWhileTyping(search.shown, search.query));
   const rows = useMemo(
     () => (
       <FlatList
@@ -67,11 +67,15 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
           length: height,
           offset: height * (screenful + index),
         })}
-        initialNumToRender={screenful}
+        // The header fills the screen. The list has its full height all the same, so it scrolls at once.
+        initialNumToRender={0}
         maxToRenderPerBatch={4}
         updateCellsBatchingPeriod={30}
         windowSize={5}
         renderItem={({ item, index }) => renderRow(item, index)}
+        onScroll={({ nativeEvent }) => {
+          isScrolled.current = nativeEvent.contentOffset.y > 0;
+        }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={FinderTop}
@@ -83,7 +87,7 @@ export function PoseFinder({ renderPose, testID }: PoseFinderProps): ReactElemen
 
   // Scrolling before the rows change spares the browser a second layout.
   const type = (text: string): void => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
     search.setQuery(text);
   };
 

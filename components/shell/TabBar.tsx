@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { themedStyles } from '@/contexts/ThemeContext';
-import { useIsTyping } from '@/contexts/typing';
+import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
 import { space } from '@/theme';
 
 const TABS = [
@@ -16,23 +16,11 @@ const TABS = [
   { route: 'news', title: 'News', icon: 'newspaper' },
 ] as const;
 
-/** Time for the first tab to fill its list. */
-const PRELOAD_AFTER_MS = 300;
+const ROUTES = TABS.map(({ route }) => route);
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  // True once the first tab's deferred rows are drawn, which the other tabs would hold up.
-  const hasSettled = useDeferredValue(true, false);
-  const isTyping = useIsTyping();
-  const hasPreloaded = useRef(false);
-  useEffect(() => {
-    if (!hasSettled || isTyping || hasPreloaded.current) return;
-    const timer = setTimeout(() => {
-      hasPreloaded.current = true;
-      TABS.forEach(({ route }) => navigation.preload(route));
-    }, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [hasSettled, isTyping, navigation]);
+  usePreloadedTabs(navigation, ROUTES);
   const open = (name: string): void => {
     // The pose list listens for this, to scroll to the top when its tab is pressed again.
     const target = state.routes.find((route) => route.name === name)?.key;
