@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { ActivityIndicator, Dimensions } from 'react-native';
+import { ActivityIndicator, Dimensions, ScrollView } from 'react-native';
 
 import { TYPING_PAUSE_MS } from '@/hooks/useHeldWhileTyping';
 import { rowsBelow, rowsOnScreen, typeQuery } from '@/tests/support/poseList';
@@ -41,6 +41,16 @@ test.each([
   resize(height, scale);
   typeQuery('s');
   expect(rowsOnScreen()).toHaveLength(rows);
+});
+
+test('once the list is laid out, it draws three screens of rows and no more', async () => {
+  await renderApp('/');
+  resize(844);
+  const [list] = screen.UNSAFE_getAllByType(ScrollView);
+  fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } });
+  fireEvent(list, 'contentSizeChange', 390, 16_000);
+  for (let batch = 0; batch < 10; batch++) await passTime(50);
+  expect(screen.getAllByTestId('pose-row').length).toBe(21);
 });
 
 test('the other tabs are not drawn ahead until the search field is left', async () => {
