@@ -8,8 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useConditions } from '@/hooks/useConditions';
-import { ownCautionLevel } from '@/rules/poses/ownCautions';
+import { useOwnCautionLevel } from '@/hooks/useConditions';
 import { firstSide, onSecondSide } from '@/rules/poses/sides';
 import type { Pose } from '@/types/pose';
 
@@ -26,7 +25,7 @@ export function PoseDetail({ pose }: { pose: Pose }): ReactElement {
   const mirrored = side !== firstSide(pose);
   const shown = mirrored ? onSecondSide(pose) : pose;
   // A caution that concerns the reader comes before the steps that it warns of.
-  const concernsReader = ownCautionLevel(pose, useConditions()) !== undefined;
+  const concernsReader = useOwnCautionLevel(pose) !== undefined;
   return (
     <Screen
       header={<PushedHeader title={pose.kind === 'mudra' ? 'Mudra' : 'Pose'} />}
