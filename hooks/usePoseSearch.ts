@@ -23,7 +23,7 @@ export interface PoseSearch extends SortedMatches {
   worthPointing: boolean;
 }
 
-/** A near miss needs both indexes, so this builds them before the first key. */
+/** Before the first key: a near miss builds both indexes, and single letters warm the ranking. */
 export const prepareSearch = (): void => ['shavasaan pse', 'a', 's'].forEach(search);
 
 export function usePoseSearch(): PoseSearch {
